@@ -1,0 +1,58 @@
+"""Reads, creates and updates the lines of an audit."""
+
+from collections.abc import Collection, Iterable
+
+from sqlalchemy import ColumnElement, and_, case, insert, literal, null, select
+from sqlalchemy.orm import Session
+
+from vitrine.audits.models import AuditLineRow, AuditRow
+from vitrine.audits.schemas import AuditLine, ItemSnapshot
+from vitrine.bulk import update_rows
+from vitrine.items.models import ItemRow
+from vitrine.locations.models import LocationRow
+
+LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
+
+
+def is_line_of(audit: AuditRow) -> ColumnElement[bool]:
+    return and_(AuditLineRow.store_id == audit.store_id, AuditLineRow.audit_id == audit.id)
+
+
+def find_lines(
+    session: Session, audit: AuditRow, *conditions: ColumnElement[bool]
+) -> list[AuditLine]:
+    statement = select(*LINE_COLUMNS).where(is_line_of(audit), *conditions)
+    return [AuditLine.model_validate(row) for row in session.execute(statement).mappings()]
+
+
+def insert_item_lines(
+    session: Session, audit: AuditRow, *item_conditions: ColumnElement[bool], is_expected: bool
+) -> None:
+    """Give each item that matches `item_conditions` a line with a snapshot of it."""
+    was_added = ItemRow.created_at > audit.started_at
+    columns = {
+        **{name: getattr(ItemRow, name) for name in ItemSnapshot.model_fields},
+        "store_id": ItemRow.store_id,
+        "audit_id": literal(audit.id),
+        "id": ItemRow.id,
+        "item_id": ItemRow.id,
+        "location_name": LocationRow.name,
+        "is_expected": literal(is_expected),
+        "is_lot": ItemRow.quantity > 1,
+        "expected_qty": ItemRow.quantity if is_expected else literal(0),
+        "stock_change": null() if is_expected else case((was_added, "added")),
+    }
+    items = (
+        select(*columns.values())
+        .join_from(ItemRow, LocationRow)
+        .where(ItemRow.store_id == audit.store_id, *item_conditions)
+    )
+    session.execute(insert(AuditLineRow).from_select(list(columns), items))
+
+
+def save_lines(
+    session: Session, audit: AuditRow, lines: Iterable[AuditLine], fields: Collection[str]
+) -> None:
+    key = {"store_id": audit.store_id, "audit_id": audit.id}
+    rows = [key | {name: getattr(line, name) for name in ("id", *fields)} for line in lines]
+    update_rows(session, AuditLineRow, rows)

@@ -1,0 +1,52 @@
+"""Inserts and updates any number of rows with one statement."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    TableValuedAlias,
+    cast,
+    func,
+    insert,
+    inspect,
+    literal,
+    literal_column,
+    select,
+    update,
+)
+from sqlalchemy.orm import Session
+
+from vitrine.database import Base
+
+Rows = Sequence[Mapping[str, Any]]
+
+
+def _create_record_set(model: type[Base], rows: Rows) -> TableValuedAlias:
+    """Pass `rows` as one JSON parameter, which PostgreSQL expands with `model`'s column types."""
+    row_type = literal_column(f"NULL::{model.__tablename__}", JSON)
+    rows_json = cast(literal(to_json(rows, by_alias=True).decode()), JSON)
+    return func.json_populate_recordset(row_type, rows_json).table_valued(*rows[0])
+
+
+def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
+    """Insert `rows`, which all have the same keys. Omitted columns need a server default."""
+    if rows:
+        records = _create_record_set(model, rows)
+        session.execute(
+            insert(model).from_select(list(rows[0]), select(records), include_defaults=False)
+        )
+
+
+def update_rows(session: Session, model: type[Base], rows: Rows) -> None:
+    """Update by primary key. `rows` all have the same keys, the primary key's among them."""
+    if rows:
+        records = _create_record_set(model, rows)
+        key_columns = {column.name: column for column in inspect(model).primary_key}
+        session.execute(
+            update(model)
+            .where(*(column == records.c[name] for name, column in key_columns.items()))
+            .values({name: records.c[name] for name in rows[0] if name not in key_columns})
+            .execution_options(synchronize_session=False)
+        )

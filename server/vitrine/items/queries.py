@@ -1,0 +1,37 @@
+"""Looks up items by id and by tag."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from vitrine.database import is_any_of
+from vitrine.errors import NotFoundError
+from vitrine.items.models import ItemRow, ItemTagRow
+from vitrine.items.schemas import Item
+from vitrine.stores.access import StoreContext
+
+ITEM_COLUMNS = [getattr(ItemRow, name) for name in Item.model_fields]
+
+
+def find_items(context: StoreContext, *conditions: ColumnElement[bool]) -> list[Item]:
+    statement = select(*ITEM_COLUMNS).where(ItemRow.store_id == context.store.id, *conditions)
+    return [Item.model_validate(row) for row in context.session.execute(statement).mappings()]
+
+
+def find_items_by_id(context: StoreContext, item_ids: Collection[UUID]) -> dict[UUID, Item]:
+    return {item.id: item for item in find_items(context, is_any_of(ItemRow.id, item_ids))}
+
+
+def get_item(context: StoreContext, item_id: UUID) -> Item:
+    items = find_items(context, ItemRow.id == item_id)
+    if not items:
+        raise NotFoundError("This item no longer exists.")
+    return items[0]
+
+
+def find_item_ids_by_tag(context: StoreContext, tags: Collection[str]) -> dict[str, UUID]:
+    statement = select(ItemTagRow.tag, ItemTagRow.item_id).where(
+        ItemTagRow.store_id == context.store.id, is_any_of(ItemTagRow.tag, tags)
+    )
+    return {row.tag: row.item_id for row in context.session.execute(statement)}

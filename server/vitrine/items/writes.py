@@ -1,0 +1,149 @@
+"""The only functions that write items. Each also writes history and updates the open audit.
+
+They take any number of items and run a fixed number of statements. Callers validate first.
+"""
+
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import delete
+
+from vitrine.audits.stock_changes import record_stock_changes
+from vitrine.bulk import insert_rows, update_rows
+from vitrine.database import get_current_time
+from vitrine.items.models import ItemEventRow, ItemRow
+from vitrine.items.schemas import Item, ItemCreate, ItemEventType
+from vitrine.locations.service import fetch_location_names
+from vitrine.stores.access import StoreContext
+
+EVENT_TYPES: dict[str, ItemEventType] = {
+    "quantity": "qty",
+    "location_id": "move",
+    "status": "status",
+}
+
+
+@dataclass(frozen=True)
+class ItemChange:
+    item: Item
+    # New values by `Item` attribute name. Those that equal the current ones are ignored.
+    values: Mapping[str, Any]
+    reason: str = ""
+    occurred_at: datetime = field(default_factory=get_current_time)
+    conflicting_fields: Collection[str] = ()
+
+
+def create_event_row(
+    context: StoreContext, item: Item | ItemCreate, event_type: ItemEventType, **values: object
+) -> dict[str, object]:
+    """Return an `ItemEventRow` for `insert_rows`. `values` replace its defaults."""
+    return {
+        "store_id": context.store.id,
+        "item_id": item.id,
+        "product_code": item.product_code,
+        "item_name": item.name,
+        "user_id": context.user_id,
+        "user_email": context.user_email,
+        "type": event_type,
+        "field": "",
+        "old_value": "",
+        "new_value": "",
+        "reason": "",
+        "is_conflict": False,
+        "at": get_current_time(),
+        **values,
+    }
+
+
+def _format_event_value(value: object, location_names: Mapping[UUID, str]) -> str:
+    match value:
+        case None:
+            return ""
+        case UUID():
+            return location_names[value]
+        case Decimal():
+            return f"{value:.3f}"
+        case _:
+            return str(value)
+
+
+def insert_items(context: StoreContext, items: Sequence[ItemCreate], reason: str = "") -> None:
+    now = get_current_time()
+    item_rows = [
+        {
+            **item.model_dump(exclude={"occurred_at"}),
+            "store_id": context.store.id,
+            "status": item.status or ("in_stock" if item.quantity else "sold"),
+            "created_by": context.user_id,
+            "created_at": now,
+            "updated_at": now,
+        }
+        for item in items
+    ]
+    event_rows = [
+        create_event_row(
+            context,
+            item,
+            "create",
+            field="quantity",
+            new_value=str(item.quantity),
+            reason=reason,
+            at=item.occurred_at,
+        )
+        for item in items
+    ]
+    insert_rows(context.session, ItemRow, item_rows)
+    insert_rows(context.session, ItemEventRow, event_rows)
+
+
+def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[UUID, Item]:
+    """Apply `changes`, at most one per item, and return the items that differ afterwards."""
+    now = get_current_time()
+    has_move = any("location_id" in change.values for change in changes)
+    location_names = fetch_location_names(context) if has_move else {}
+
+    changed_items: dict[UUID, Item] = {}
+    written_fields = {"store_id", "id", "updated_at"}
+    event_rows = []
+    for change in changes:
+        new_item = change.item.model_copy(update={**change.values, "updated_at": now})
+        for name, new_value in change.values.items():
+            old_value = getattr(change.item, name)
+            if new_value == old_value:
+                continue
+            changed_items[new_item.id] = new_item
+            written_fields.add(name)
+            event_rows.append(
+                create_event_row(
+                    context,
+                    new_item,
+                    EVENT_TYPES.get(name, "edit"),
+                    field=to_camel(name),
+                    old_value=_format_event_value(old_value, location_names),
+                    new_value=_format_event_value(new_value, location_names),
+                    reason=change.reason,
+                    is_conflict=name in change.conflicting_fields,
+                    at=change.occurred_at,
+                )
+            )
+
+    item_rows = [item.model_dump(include=written_fields) for item in changed_items.values()]
+    update_rows(context.session, ItemRow, item_rows)
+    insert_rows(context.session, ItemEventRow, event_rows)
+    record_stock_changes(context, changed_items)
+    return changed_items
+
+
+def remove_item(context: StoreContext, item: Item) -> None:
+    context.session.execute(delete(ItemRow).filter_by(store_id=context.store.id, id=item.id))
+    context.add_tombstone("item", item.id)
+    event_row = create_event_row(
+        context, item, "delete", field="quantity", old_value=str(item.quantity)
+    )
+    insert_rows(context.session, ItemEventRow, [event_row])
+    record_stock_changes(context, {item.id: None})
