@@ -25,6 +25,8 @@ from vitrine.main import create_app
 JWT_SECRET = "dev-only-secret-that-signs-sample-logins"
 PHOTO_DIRECTORY = Path(__file__).parents[2] / "build" / "photos"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
+# Test suites sign up thousands of users from loopback, and reuse the sample logins.
+ATTEMPT_LIMIT = 1_000_000
 
 
 class ConsoleMailer:
@@ -49,7 +51,11 @@ def create_settings(stack: ExitStack, *, is_temporary: bool) -> Settings:
         database_url, photo_directory = get_database_url(), PHOTO_DIRECTORY
         prepare_database(database_url)
     return Settings(
-        database_url=database_url, jwt_secret=JWT_SECRET, photo_directory=photo_directory
+        database_url=database_url,
+        jwt_secret=JWT_SECRET,
+        photo_directory=photo_directory,
+        attempts_per_address=ATTEMPT_LIMIT,
+        attempts_per_account=ATTEMPT_LIMIT,
     )
 
 

@@ -33,6 +33,8 @@ def settings(tmp_path_factory):
                 database_url=database_url,
                 jwt_secret="test-secret-of-at-least-32-characters",
                 photo_directory=tmp_path_factory.mktemp("photos"),
+                attempts_per_address=1_000_000,
+                attempts_per_account=1_000_000,
             )
     except PostgresUnavailableError as error:
         pytest.exit(str(error))

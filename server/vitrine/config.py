@@ -5,7 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr
+from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,6 +22,9 @@ class Settings(DatabaseSettings):
     photo_directory: Path = Path("photos")
     smtp_url: SecretStr = SecretStr("smtp://localhost:25")
     mail_from: str = "Vitrine <vitrine@localhost>"
+    # Each applies per action and window; `rate_limits.WINDOWS` lists them.
+    attempts_per_address: PositiveInt = 200
+    attempts_per_account: PositiveInt = 20
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

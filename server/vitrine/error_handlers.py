@@ -16,7 +16,8 @@ from vitrine.sync.idempotency import RepeatedRequestError
 logger = logging.getLogger(__name__)
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    status_code: {"model": ErrorResponse} for status_code in (401, 403, 404, 409, 422, 503)
+    status_code: {"model": ErrorResponse}
+    for status_code in (401, 403, 404, 409, 413, 422, 429, 503)
 }
 HTTP_ERROR_CODES: dict[int, ErrorCode] = {404: "not_found", 413: "too_large"}
 

@@ -31,6 +31,7 @@ ErrorCode = Literal[
     "limit_reached",
     "location_in_use",
     "quantity_out_of_range",
+    "stale_preview",
     "superseded_by_audit",
     # 410
     "stale_cursor",
@@ -102,6 +103,13 @@ class ConflictError(DomainError):
 class DuplicateValueError(ConflictError):
     def __init__(self, field: str, message: str) -> None:
         super().__init__("duplicate_value", message, fields={field: message})
+
+
+class TooLargeError(DomainError):
+    status_code = 413
+
+    def __init__(self, message: str) -> None:
+        super().__init__("too_large", message)
 
 
 class InvalidFieldError(DomainError):

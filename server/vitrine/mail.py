@@ -3,8 +3,10 @@
 import smtplib
 import ssl
 from email.message import EmailMessage
-from typing import Protocol
+from typing import Annotated, Protocol
 from urllib.parse import unquote, urlsplit
+
+from fastapi import Depends, Request
 
 SMTP_TIMEOUT_SECONDS = 15
 
@@ -35,3 +37,11 @@ class SmtpMailer:
                 host, port, timeout=SMTP_TIMEOUT_SECONDS, context=ssl.create_default_context()
             )
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+
+
+async def get_mailer(request: Request) -> Mailer:
+    mailer: Mailer = request.app.state.mailer
+    return mailer
+
+
+AppMailer = Annotated[Mailer, Depends(get_mailer)]

@@ -9,12 +9,14 @@ from sqlalchemy.orm import sessionmaker
 from vitrine.audits.router import router as audits_router
 from vitrine.auth.router import router as auth_router
 from vitrine.config import Settings
+from vitrine.corrections.router import router as corrections_router
 from vitrine.database import create_database_engine
 from vitrine.error_handlers import ERROR_RESPONSES, add_error_handlers
 from vitrine.health import router as health_router
 from vitrine.items.router import router as items_router
 from vitrine.locations.router import router as locations_router
 from vitrine.mail import Mailer, SmtpMailer
+from vitrine.photos.router import router as photos_router
 from vitrine.stores.router import router as stores_router
 from vitrine.sync.notifications import NotificationHub
 from vitrine.sync.router import router as sync_router
@@ -25,7 +27,9 @@ ROUTERS: list[APIRouter] = [
     stores_router,
     locations_router,
     items_router,
+    photos_router,
     audits_router,
+    corrections_router,
     sync_router,
 ]
 

@@ -18,6 +18,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("tag", "store_id", name=op.f("pk_item_tags")),
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("orphaned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_table(
+        "rate_limits",
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limits")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -26,6 +40,17 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reset_codes_users"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reset_codes")),
     )
     op.create_table(
         "stores",
@@ -51,6 +76,7 @@ def upgrade() -> None:
         sa.Column("started_by", sa.Uuid(), nullable=False),
         sa.Column("started_by_email", sa.Text(), nullable=False),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_event_sequence", sa.BigInteger(), nullable=False),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
         sa.Column("closed_by_email", sa.Text(), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
@@ -211,6 +237,7 @@ def upgrade() -> None:
         sa.Column("is_lot", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("expected_qty", sa.Integer(), server_default="0", nullable=False),
         sa.Column("counted_qty", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("counted_location_id", sa.Uuid(), nullable=True),
         sa.Column("stock_change", sa.Text(), nullable=True),
         sa.Column("sold_qty", sa.Integer(), server_default="0", nullable=False),
         sa.Column("entries", sa.JSON(), server_default="[]", nullable=False),
@@ -381,6 +408,9 @@ def downgrade() -> None:
     )
     op.drop_table("audits")
     op.drop_table("stores")
+    op.drop_table("reset_codes")
     op.drop_table("users")
+    op.drop_table("rate_limits")
+    op.drop_table("photos")
     op.drop_table("item_tags")
     op.execute("DROP SEQUENCE revisions")

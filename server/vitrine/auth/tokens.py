@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 import jwt
@@ -36,6 +36,7 @@ class Caller:
     email: str
     store_id: UUID | None
     role: Role | None
+    token_version: int
 
 
 def create_token(settings: Settings, user: UserRow) -> str:
@@ -47,14 +48,18 @@ def create_token(settings: Settings, user: UserRow) -> str:
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, settings: Settings, token: str) -> Caller:
+def decode_token(settings: Settings, token: str) -> dict[str, Any]:
+    """Check the signature and expiry of `token`, and return its claims. It may be revoked."""
     try:
-        claims = jwt.decode(token, settings.jwt_secret.get_secret_value(), [TOKEN_ALGORITHM])
+        return jwt.decode(token, settings.jwt_secret.get_secret_value(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
 
+
+def authenticate_token(session: Session, settings: Settings, token: str) -> Caller:
+    claims = decode_token(settings, token)
     row = session.execute(
-        select(UserRow.id, UserRow.email, MemberRow.store_id, MemberRow.role)
+        select(UserRow.id, UserRow.email, MemberRow.store_id, MemberRow.role, UserRow.token_version)
         .outerjoin(MemberRow)
         .where(UserRow.id == UUID(claims["sub"]), UserRow.token_version == claims["version"])
     ).one_or_none()

@@ -31,7 +31,8 @@ def _reassign_store_owner(context: StoreContext) -> None:
         .limit(1)
     )
     if owner_id is None:
-        raise ConflictError("last_owner", "A store needs an owner. Make someone else one first.")
+        message = "A store needs an owner. Make someone else an owner first, or delete the store."
+        raise ConflictError("last_owner", message)
     context.store.owner_id = owner_id
 
 

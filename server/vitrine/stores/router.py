@@ -1,3 +1,4 @@
+from dataclasses import replace
 from typing import Annotated
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from fastapi import APIRouter, Query
 from vitrine.auth.tokens import CurrentCaller
 from vitrine.database import SessionFactory
 from vitrine.pagination import Page, PageQuery
+from vitrine.rate_limits import ClientRateLimiter
 from vitrine.stores import members, pick_lists, service
 from vitrine.stores.access import MemberAccess, OwnerAccess
 from vitrine.stores.schemas import (
@@ -32,7 +34,13 @@ def create_store(
 
 
 @router.post("/join")
-def join_store(caller: CurrentCaller, session_factory: SessionFactory, body: StoreJoin) -> Store:
+def join_store(
+    caller: CurrentCaller,
+    session_factory: SessionFactory,
+    rate_limiter: ClientRateLimiter,
+    body: StoreJoin,
+) -> Store:
+    rate_limiter.record_attempt("join_store", caller.email)
     with session_factory.begin() as session:
         return service.join_store(session, caller.user_id, body)
 
@@ -51,7 +59,8 @@ def update_store(access: OwnerAccess, body: StoreUpdate) -> Store:
 def delete_store(
     access: OwnerAccess, name: Annotated[str, Query(description="The store's name, to confirm.")]
 ) -> None:
-    access.write(service.delete_store, name)
+    # Stored responses belong to the store, so none can be stored for its deletion.
+    replace(access, idempotent_request=None).write(service.delete_store, name)
 
 
 @router.post("/{store_id}/invite-code")

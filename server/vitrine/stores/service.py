@@ -1,4 +1,4 @@
-"""Creating, joining, editing and deleting a store."""
+"""Creating, joining, leaving, editing and deleting a store."""
 
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from vitrine.errors import ConflictError, InvalidFieldError, NotFoundError
 from vitrine.items.models import ItemRow
 from vitrine.stores.access import StoreContext
 from vitrine.stores.invite_codes import generate_invite_code
-from vitrine.stores.members import MAX_MEMBER_COUNT, count_members
+from vitrine.stores.members import MAX_MEMBER_COUNT, count_members, remove_member
 from vitrine.stores.models import MemberRow, PickListRow, StoreRow
 from vitrine.stores.pick_lists import DEFAULT_PICK_LISTS
 from vitrine.stores.schemas import Role, Store, StoreCreate, StoreJoin, StoreUpdate
@@ -62,6 +62,19 @@ def join_store(session: Session, user_id: UUID, request: StoreJoin) -> Store:
     session.add(MemberRow(store_id=store.id, user_id=user_id, role="staff"))
     announce_revision(session, store.id)
     return _serialize_store(store, "staff")
+
+
+def leave_store(session: Session, user: UserRow) -> None:
+    """End the membership of `user`, if any. `user` must be locked, so that none can begin."""
+    store_id = session.scalar(select(MemberRow.store_id).filter_by(user_id=user.id))
+    if store_id is None:
+        return
+    store = session.get(StoreRow, store_id, with_for_update={"key_share": True})
+    # Read again, because the membership may have ended while this waited for the lock.
+    member = session.get(MemberRow, (store_id, user.id))
+    if store and member:
+        remove_member(StoreContext(session, store, user.id, user.email, member.role), user.id)
+        announce_revision(session, store_id)
 
 
 def get_store(context: StoreContext) -> Store:
