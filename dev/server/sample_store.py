@@ -17,6 +17,8 @@ from vitrine.auth.models import UserRow
 from vitrine.auth.schemas import SignUpRequest
 from vitrine.auth.service import sign_up
 from vitrine.config import Settings
+from vitrine.corrections.schemas import CorrectionsRequest
+from vitrine.corrections.service import apply_corrections
 from vitrine.database import get_current_time
 from vitrine.items import service as items
 from vitrine.items.schemas import ItemChanges, ItemCreate, ItemUpdate, QuantityAdjustment
@@ -102,7 +104,10 @@ def _seed_history(owner: StoreContext, staff: StoreContext, item_count: int) -> 
         store_id=owner.store.id, name="Safe only", scope_location_ids=location_ids[-1:]
     )
     started_at = today - timedelta(days=25)
-    _run_audit(owner, staff, safe_audit, started_at, missed_item_ids=[], extra_tags=[])
+    short_lot_ids = [lot.id for lot in lots[2:] if lot.location_id == location_ids[-1]][:1]
+    _run_audit(owner, staff, safe_audit, started_at, missed_item_ids=short_lot_ids, extra_tags=[])
+    with time_machine.travel(started_at + timedelta(hours=1)):
+        apply_corrections(owner, safe_audit.id, CorrectionsRequest())
 
     for day, (sold_item, moved_item) in enumerate(zip(singles[:14], singles[14:28], strict=True)):
         with time_machine.travel(today - timedelta(days=24 - day, minutes=-random.randrange(480))):

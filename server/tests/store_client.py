@@ -106,5 +106,15 @@ class UserClient:
     def list_lines(self, audit):
         return get_json(self.get(f"/audits/{audit['id']}/lines"))["results"]
 
+    def list_corrections(self, audit):
+        return get_json(self.get(f"/audits/{audit['id']}/corrections"))["results"]
+
+    def post_corrections(self, audit, *selections):
+        body = {"selections": selections} if selections else {}
+        return self.post(f"/audits/{audit['id']}/apply", json=body)
+
+    def apply_corrections(self, audit, *selections):
+        return get_json(self.post_corrections(audit, *selections))
+
     def pull_changes(self, **params):
         return get_json(self.get(f"{self.store_path}/changes", params=params))

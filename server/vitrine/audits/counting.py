@@ -8,9 +8,7 @@ from vitrine.items.schemas import MAX_QUANTITY
 
 def _count_entries(line: AuditLine) -> int:
     count = 0
-    for entry in line.entries:
-        if entry.is_late:
-            continue
+    for entry in line.counted_entries:
         if entry.quantity is not None:
             count = entry.quantity
         elif line.is_lot or count == 0:

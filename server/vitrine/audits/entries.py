@@ -29,6 +29,7 @@ from vitrine.locations.service import fetch_location_names
 from vitrine.stores.access import StoreContext
 
 UNKNOWN_LINE_MESSAGE = "This piece is not part of the audit."
+COUNTED_FIELDS = ["entries", "counted_qty", "counted_location_id", "scanned_tag"]
 
 
 def _find_line_ids_by_entry_id(
@@ -154,7 +155,7 @@ def record_entries(context: StoreContext, audit_id: UUID, batch: EntryBatch) -> 
         _apply_entry(context, line, entry, location_ids, is_late=audit.status != "open")
     _update_counts(audit, counts_before, _count_results(lines.values()))
 
-    save_lines(session, audit, lines.values(), ["entries", "counted_qty", "scanned_tag"])
+    save_lines(session, audit, lines.values(), COUNTED_FIELDS)
     key = {"store_id": audit.store_id, "audit_id": audit.id}
     received_rows = [key | {"id": entry_id, "line_id": line_ids[entry_id]} for entry_id in accepted]
     insert_rows(session, ReceivedEntryRow, received_rows)

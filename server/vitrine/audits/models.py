@@ -3,7 +3,17 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, JSON, CheckConstraint, ForeignKeyConstraint, Index, Text, Uuid, text
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    BigInteger,
+    CheckConstraint,
+    ForeignKeyConstraint,
+    Index,
+    Text,
+    Uuid,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.audits.schemas import AuditStatus, StockChange
@@ -33,6 +43,8 @@ class AuditRow(StoreScoped, Revisioned, Base):
     started_by: Mapped[UUID]
     started_by_email: Mapped[str]
     started_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The store's last `ItemEventRow.sequence` at the start. The lines include no later event.
+    start_event_sequence: Mapped[int] = mapped_column(BigInteger)
     closed_by: Mapped[UUID | None]
     closed_by_email: Mapped[str | None]
     closed_at: Mapped[datetime | None]
@@ -77,6 +89,8 @@ class AuditLineRow(Revisioned, Base):
     is_lot: Mapped[bool] = mapped_column(server_default="false")
     expected_qty: Mapped[int] = mapped_column(server_default="0")
     counted_qty: Mapped[int] = mapped_column(server_default="0")
+    # `AuditLine.counted_location_id`, so that SQL finds misplaced lines without parsing `entries`.
+    counted_location_id: Mapped[UUID | None]
     stock_change: Mapped[StockChange | None] = mapped_column(Text)
     sold_qty: Mapped[int] = mapped_column(server_default="0")
     # A list of `LineEntry`.

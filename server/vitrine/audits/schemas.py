@@ -151,6 +151,24 @@ class AuditLine(ItemSnapshot):
     sold_qty: int = Field(description="How many expected pieces left the stock during the audit.")
     entries: list[LineEntry] = Field(description="In `occurredAt` order.")
 
+    @property
+    def has_late_entry(self) -> bool:
+        return any(entry.is_late for entry in self.entries)
+
+    @property
+    def counted_entries(self) -> list[LineEntry]:
+        return [entry for entry in self.entries if not entry.is_late]
+
+    @property
+    def located_scans(self) -> list[LineEntry]:
+        """The counted scans that name the location that was being counted."""
+        return [entry for entry in self.counted_entries if entry.location_id]
+
+    @property
+    def counted_location_id(self) -> UUID | None:
+        scans = self.located_scans
+        return scans[-1].location_id if scans else None
+
 
 class AuditLineWithResult(AuditLine):
     result: LineResult

@@ -11,7 +11,7 @@ from vitrine.audits.models import AuditLineRow, AuditRow
 from vitrine.audits.schemas import Audit, AuditCreate, AuditLine, AuditLineWithResult
 from vitrine.database import get_current_time
 from vitrine.errors import ConflictError, InvalidFieldError, NotAMemberError, NotFoundError
-from vitrine.items.models import ItemRow
+from vitrine.items.models import ItemEventRow, ItemRow
 from vitrine.locations.service import fetch_location_names
 from vitrine.pagination import Page, PageRequest, fetch_page
 from vitrine.stores.access import StoreContext
@@ -62,8 +62,14 @@ def _validate_new_audit(context: StoreContext, request: AuditCreate) -> None:
 def start_audit(context: StoreContext, request: AuditCreate) -> Audit:
     _validate_new_audit(context, request)
     session = context.session
+    last_event_sequence = session.scalar(
+        select(func.max(ItemEventRow.sequence)).filter_by(store_id=context.store.id)
+    )
     audit = AuditRow(
-        **request.model_dump(), started_by=context.user_id, started_by_email=context.user_email
+        **request.model_dump(),
+        started_by=context.user_id,
+        started_by_email=context.user_email,
+        start_event_sequence=last_event_sequence or 0,
     )
     session.add(audit)
     session.flush()

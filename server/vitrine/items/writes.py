@@ -139,6 +139,14 @@ def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[U
     return changed_items
 
 
+def set_quantity_count_times(context: StoreContext, times_by_id: Mapping[UUID, datetime]) -> None:
+    rows = [
+        {"store_id": context.store.id, "id": item_id, "quantity_counted_at": counted_at}
+        for item_id, counted_at in times_by_id.items()
+    ]
+    update_rows(context.session, ItemRow, rows)
+
+
 def remove_item(context: StoreContext, item: Item) -> None:
     context.session.execute(delete(ItemRow).filter_by(store_id=context.store.id, id=item.id))
     context.add_tombstone("item", item.id)

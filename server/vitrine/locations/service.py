@@ -32,7 +32,11 @@ def get_referenced_location(context: StoreContext, location_id: UUID) -> Locatio
 
 
 def fetch_location_names(context: StoreContext) -> dict[UUID, str]:
-    statement = select(LocationRow.id, LocationRow.name).filter_by(store_id=context.store.id)
+    statement = (
+        select(LocationRow.id, LocationRow.name)
+        .filter_by(store_id=context.store.id)
+        .order_by(LocationRow.sort_order)
+    )
     return {row.id: row.name for row in context.session.execute(statement)}
 
 
