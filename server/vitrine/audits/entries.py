@@ -2,13 +2,19 @@
 
 from collections import Counter
 from collections.abc import Collection, Iterable, Mapping
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
 from vitrine.audits.counting import add_entry, get_line_result, undo_entry
-from vitrine.audits.lines import find_lines, insert_item_lines, is_line_of, save_lines
+from vitrine.audits.lines import (
+    derive_unregistered_line_id,
+    find_lines,
+    insert_item_lines,
+    is_line_of,
+    save_lines,
+)
 from vitrine.audits.models import AuditLineRow, AuditRow, ReceivedEntryRow
 from vitrine.audits.schemas import (
     Audit,
@@ -66,7 +72,9 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
         return line_ids
 
     item_ids = find_item_ids_by_tag(context, other_tags)
-    unregistered_ids = {tag: uuid5(audit.id, tag) for tag in other_tags - item_ids.keys()}
+    unregistered_ids = {
+        tag: derive_unregistered_line_id(audit.id, tag) for tag in other_tags - item_ids.keys()
+    }
     is_candidate = is_any_of(AuditLineRow.id, [*item_ids.values(), *unregistered_ids.values()])
     existing_ids = {line.id for line in find_lines(session, audit, is_candidate)}
 

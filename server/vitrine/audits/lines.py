@@ -1,6 +1,7 @@
 """Reads, creates and updates the lines of an audit."""
 
 from collections.abc import Collection, Iterable
+from uuid import UUID, uuid5
 
 from sqlalchemy import ColumnElement, and_, case, insert, literal, null, select
 from sqlalchemy.orm import Session
@@ -12,6 +13,11 @@ from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
 
 LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
+
+
+def derive_unregistered_line_id(audit_id: UUID, tag: str) -> UUID:
+    """Return the id that an offline phone gives this tag's line, so that the two become one."""
+    return uuid5(audit_id, tag)
 
 
 def is_line_of(audit: AuditRow) -> ColumnElement[bool]:

@@ -50,9 +50,14 @@ def _require_unique_name(context: StoreContext, location_id: UUID, name: str) ->
         raise DuplicateValueError("name", "A location with this name already exists")
 
 
-def _derive_location_id(context: StoreContext, name: str) -> UUID:
+def derive_location_id(store_id: UUID, name: str) -> UUID:
     """Return the id that an offline phone gives this name, so that the two become one location."""
-    location_id = uuid5(context.store.id, name.lower())
+    return uuid5(store_id, name.lower())
+
+
+def _generate_location_id(context: StoreContext, name: str) -> UUID:
+    location_id = derive_location_id(context.store.id, name)
+    # A renamed location keeps the id of its first name.
     return uuid4() if _find_location(context, location_id) else location_id
 
 
@@ -63,7 +68,7 @@ def list_locations(context: StoreContext, page: PageRequest) -> Page[Location]:
 
 def create_location(context: StoreContext, request: LocationCreate) -> Location:
     """Create a location, or return the one that already has `request.id`."""
-    location_id = request.id or _derive_location_id(context, request.name)
+    location_id = request.id or _generate_location_id(context, request.name)
     if existing_location := _find_location(context, location_id):
         return Location.model_validate(existing_location)
 
