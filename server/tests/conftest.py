@@ -1,5 +1,6 @@
 """Each pytest process has one database. Tests stay apart by each making its own store."""
 
+import re
 from uuid import uuid4
 
 import pytest
@@ -23,6 +24,12 @@ class RecordingMailer:
 
     def send_message(self, message):
         self.messages.append(message)
+
+    def list_messages(self, email):
+        return [message for message in self.messages if message["To"] == email]
+
+    def get_reset_code(self, email):
+        return re.search(r"\d{6}", self.list_messages(email)[-1].get_content())[0]
 
 
 @pytest.fixture(scope="session")

@@ -14,8 +14,10 @@ from vitrine.database import create_database_engine
 from vitrine.error_handlers import ERROR_RESPONSES, add_error_handlers
 from vitrine.health import router as health_router
 from vitrine.items.router import router as items_router
+from vitrine.jobs import run_scheduler
 from vitrine.locations.router import router as locations_router
 from vitrine.mail import Mailer, SmtpMailer
+from vitrine.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from vitrine.photos.router import router as photos_router
 from vitrine.stores.router import router as stores_router
 from vitrine.sync.notifications import NotificationHub
@@ -40,9 +42,11 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     notification_hub = NotificationHub(settings.database_url)
 
     @asynccontextmanager
-    async def run_background_work(_app: FastAPI) -> AsyncIterator[None]:
+    async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+        settings.photo_directory.mkdir(parents=True, exist_ok=True)
         async with notification_hub.run_listener():
-            yield
+            with run_scheduler(app.state.session_factory, settings):
+                yield
         engine.dispose()
 
     app = FastAPI(
@@ -60,6 +64,8 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.state.mailer = mailer or SmtpMailer(settings.smtp_url.get_secret_value())
     app.state.notification_hub = notification_hub
 
+    app.add_middleware(BodyLimitMiddleware, settings=settings)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
