@@ -28,12 +28,10 @@ export interface LocalFile {
 }
 
 export type PhotoPickerResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface Pickers {
-  /** Returns a temporary JPEG. */
+  /** Returns a temporary JPEG. A PNG from the gallery, and on iOS a GIF, keeps its format. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<PhotoPickerResult>;
   /** Returns a local copy of a CSV or XLSX file, or null if the user cancels. */
   pickSpreadsheet(): Promise<(LocalFile & { byteCount: number }) | null>;
@@ -62,13 +60,17 @@ export interface Files {
   writeBase64(content: string, path: FilePath): Promise<string>;
   /** Deletes a file or a directory with its contents. A missing one is no error. */
   deletePath(path: FilePath): Promise<void>;
-  /** Returns a multipart body whose `file` part is `file`. */
+  /** Returns a multipart body whose `file` part is `file`. Rejects if it does not exist. */
   createUploadBody(file: LocalFile): Promise<FormData>;
 }
 
 export interface PdfRequest {
-  /** Pages have no margin: the document lays out its own. */
+  /**
+   * Pages have no margin: the document lays out its own. Keep each page's content 1 pt shorter
+   * than the page, or iOS adds a blank one. Android enlarges text below 6 pt, except inside SVG.
+   */
   html: string;
+  /** Both dimensions are rounded up to whole points. */
   pageWidthPt: number;
   pageHeightPt: number;
 }

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+import type { System } from '../types';
+
+export const system: System = {
+  openSettings: () => Linking.openSettings(),
+};
