@@ -27,6 +27,7 @@ ErrorCode = Literal[
     "duplicate_tag",
     "duplicate_value",
     "idempotency_key_reused",
+    "import_committed",
     "last_owner",
     "limit_reached",
     "location_in_use",

@@ -19,6 +19,7 @@ from vitrine.locations.router import router as locations_router
 from vitrine.mail import Mailer, SmtpMailer
 from vitrine.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from vitrine.photos.router import router as photos_router
+from vitrine.spreadsheets.router import router as spreadsheets_router
 from vitrine.stores.router import router as stores_router
 from vitrine.sync.notifications import NotificationHub
 from vitrine.sync.router import router as sync_router
@@ -32,6 +33,7 @@ ROUTERS: list[APIRouter] = [
     photos_router,
     audits_router,
     corrections_router,
+    spreadsheets_router,
     sync_router,
 ]
 

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -109,6 +110,20 @@ def upgrade() -> None:
         ["store_id"],
         unique=True,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "imports",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("compressed_table", sa.LargeBinary(), nullable=False),
+        sa.Column("compressed_plan", sa.LargeBinary(), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_imports_stores"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_imports")),
     )
     op.create_table(
         "item_events",
@@ -403,6 +418,7 @@ def downgrade() -> None:
     op.drop_table("locations")
     op.drop_index(op.f("ix_item_events_item_id_sequence"), table_name="item_events")
     op.drop_table("item_events")
+    op.drop_table("imports")
     op.drop_index(
         "uq_audits_open", table_name="audits", postgresql_where=sa.text("status = 'open'")
     )

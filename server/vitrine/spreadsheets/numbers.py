@@ -1,0 +1,116 @@
+"""Reads weights, prices and quantities in any of the usual notations."""
+
+import re
+from decimal import ROUND_HALF_UP, Decimal
+
+from vitrine.spreadsheets.cells import Cell, format_cell
+from vitrine.spreadsheets.schemas import DecimalSeparator
+
+GRAMS_PER_UNIT = {
+    **dict.fromkeys(["g", "gm", "gms", "gr", "grm", "grs", "gram", "grams", "gramm"], Decimal(1)),
+    **dict.fromkeys(["ozt", "troyoz"], Decimal("31.1034768")),
+    "kg": Decimal(1000),
+    "mg": Decimal("0.001"),
+    "dwt": Decimal("1.55517384"),
+    "tola": Decimal("11.6638038"),
+}
+QUANTITY_UNITS = {
+    "",
+    "pc",
+    "pcs",
+    "piece",
+    "pieces",
+    "no",
+    "nos",
+    "ea",
+    "x",
+    "pair",
+    "pairs",
+    "stk",
+}
+THOUSANDTH = Decimal("0.001")
+MAX_DIGIT_COUNT = 20
+
+CURRENCY = r"[A-Z]{0,2}[$£¥\u20a0-\u20c0]|[A-Z]{3}|(?i:rs|kr|fr|dhs?|zł)\.?|/-"
+PRICE_UNIT = re.compile(f"({CURRENCY}){{0,2}}")
+# Spaces and apostrophes only ever group digits.
+SEPARATORS = str.maketrans(
+    {"'": "", "\u2019": "", "\u066c": "", "\u066b": ".", "\u2212": "-"}
+    | dict.fromkeys("\u00a0\u2009\u202f", " ")
+)
+GROUPING_SPACE = re.compile(r"(?<=\d) (?=\d{3}(?!\d))")
+AMOUNT = re.compile(
+    rf"(?P<sign>[-+]?)(?P<prefix>{CURRENCY})? ?(?P<digits>-?[\d.,]*\d(?:[eE][-+]?\d{{1,2}})?)"
+    r"(?:[.,]-{0,2})? ?(?P<suffix>\D{0,10})"
+)
+# Groups of two are Indian: 1,25,000.
+NOTATIONS: dict[DecimalSeparator, re.Pattern[str]] = {
+    ".": re.compile(r"-?(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?([eE].*)?"),
+    ",": re.compile(r"-?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?([eE].*)?"),
+}
+
+
+def _split_amount(text: str) -> tuple[str, str]:
+    """Return the signed digits and the unit of `text`. Both are empty if it is no number."""
+    match = AMOUNT.fullmatch(GROUPING_SPACE.sub("", text.translate(SEPARATORS)))
+    if match is None:
+        return "", ""
+    return match["sign"].strip("+") + match["digits"], (match["prefix"] or "") + match["suffix"]
+
+
+def _match_notations(digits: str) -> list[DecimalSeparator]:
+    return [mark for mark, pattern in NOTATIONS.items() if digits and pattern.fullmatch(digits)]
+
+
+def find_possible_separators(text: str) -> list[DecimalSeparator]:
+    """Return one decimal separator for `3,42`, both for `1,800`, and none for `12`."""
+    digits, _ = _split_amount(text)
+    return _match_notations(digits) if "." in digits or "," in digits else []
+
+
+def parse_amount(cell: Cell, separator: DecimalSeparator) -> tuple[Decimal, str]:
+    """Return the number and its unit. `separator` decides only where both are possible."""
+    if isinstance(cell, str):
+        digits, unit = _split_amount(cell)
+        separators = _match_notations(digits)
+        if not separators:
+            raise ValueError("This is not a number")
+        if separator not in separators:
+            separator = separators[0]
+        digits = digits.replace("," if separator == "." else ".", "").replace(",", ".")
+    else:
+        digits, unit = format_cell(cell), ""
+    number = Decimal(digits)
+    if not number.is_finite() or number.adjusted() > MAX_DIGIT_COUNT:
+        raise ValueError("This number is too large")
+    return number, unit
+
+
+def round_to_thousandths(number: Decimal) -> Decimal:
+    return number.quantize(THOUSANDTH, ROUND_HALF_UP)
+
+
+def parse_weight(cell: Cell, separator: DecimalSeparator, column_unit: str) -> Decimal:
+    """Return grams, not yet rounded."""
+    number, cell_unit = parse_amount(cell, separator)
+    unit = cell_unit.lower().replace(" ", "").rstrip(".") or column_unit
+    if unit == "oz":
+        raise ValueError("There are two kinds of ounce. Write “ozt” for troy ounces, or use grams")
+    if unit not in GRAMS_PER_UNIT:
+        raise ValueError("Write this weight in grams")
+    return number * GRAMS_PER_UNIT[unit]
+
+
+def parse_price(cell: Cell, separator: DecimalSeparator) -> Decimal:
+    number, unit = parse_amount(cell, separator)
+    if not PRICE_UNIT.fullmatch(unit.upper()):
+        raise ValueError("Write this price as a plain number")
+    return number
+
+
+def parse_quantity(cell: Cell, separator: DecimalSeparator) -> int:
+    number, unit = parse_amount(cell, separator)
+    number = round_to_thousandths(number)
+    if number != int(number) or unit.lower().rstrip(".") not in QUANTITY_UNITS:
+        raise ValueError("A quantity is a whole number")
+    return int(number)
