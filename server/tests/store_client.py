@@ -1,5 +1,6 @@
 """A signed-in member's HTTP client, with factories that hide what a test does not care about."""
 
+from datetime import UTC, datetime, timedelta
 from itertools import count
 from uuid import uuid4
 
@@ -10,6 +11,24 @@ def get_json(response):
     """Return the body of a response that must have succeeded."""
     assert response.is_success, response.text
     return response.json()
+
+
+def get_error(response):
+    """Return the status code and the error code of a response."""
+    return response.status_code, response.json().get("code")
+
+
+def get_timestamp(**offset):
+    """Return the current time plus `timedelta(**offset)`, as an `occurredAt` value."""
+    return (datetime.now(UTC) + timedelta(**offset)).isoformat()
+
+
+def pick_values(record, *keys):
+    return tuple(record[key] for key in keys)
+
+
+def pick_rows(records, *keys):
+    return [pick_values(record, *keys) for record in records]
 
 
 class UserClient:
@@ -79,19 +98,36 @@ class UserClient:
     def get_item(self, item):
         return get_json(self.get(self.get_item_path(item)))
 
+    def patch_item(self, item, changes, **fields):
+        return self.patch(self.get_item_path(item), json={"changes": changes, **fields})
+
     def update_item(self, item, **changes):
-        return get_json(self.patch(self.get_item_path(item), json={"changes": changes}))
+        return get_json(self.patch_item(item, changes))
+
+    def delete_item(self, item):
+        assert self.delete(self.get_item_path(item)).status_code == 204
+
+    def post_adjustment(self, item, delta, idempotency_key=None, **fields):
+        return self.post(
+            f"{self.get_item_path(item)}/adjustments",
+            json={"delta": delta, "reason": "Sold", **fields},
+            headers=idempotency_key and {"Idempotency-Key": idempotency_key},
+        )
 
     def adjust_quantity(self, item, delta, **fields):
-        body = {"delta": delta, "reason": "Sold", **fields}
-        return get_json(self.post(f"{self.get_item_path(item)}/adjustments", json=body))
+        return get_json(self.post_adjustment(item, delta, **fields))
 
     def list_events(self, item):
         return get_json(self.get(f"{self.get_item_path(item)}/events"))["results"]
 
+    def post_audit(self, **fields):
+        return self.post("/audits", json={"storeId": self.store_id, "name": "Audit", **fields})
+
     def start_audit(self, **fields):
-        body = {"storeId": self.store_id, "name": "Audit", **fields}
-        return get_json(self.post("/audits", json=body))
+        return get_json(self.post_audit(**fields))
+
+    def get_audit(self, audit):
+        return get_json(self.get(f"/audits/{audit['id']}"))
 
     def record_entries(self, audit, *entries):
         scans = [{"id": str(uuid4()), **entry} for entry in entries]
@@ -99,6 +135,10 @@ class UserClient:
 
     def scan_tags(self, audit, *tags):
         return self.record_entries(audit, *({"tag": tag} for tag in tags))
+
+    def count_item(self, audit, item, quantity, **fields):
+        entry = {"kind": "count", "lineId": item["id"], "quantity": quantity, **fields}
+        return self.record_entries(audit, entry)
 
     def close_audit(self, audit):
         return get_json(self.post(f"/audits/{audit['id']}/close"))

@@ -1,9 +1,52 @@
-def test_write_announces_a_higher_revision(client, owner):
-    with client.websocket_connect(f"{owner.store_path}/notifications") as websocket:
-        websocket.send_json({"token": owner.token})
-        initial_revision = websocket.receive_json()["revision"]
+import pytest
+from fastapi import WebSocketDisconnect
 
-        owner.create_item()
+POLICY_VIOLATION = 1008
 
-        # A LISTEN connection that has just opened announces the current revision once more.
-        assert any(websocket.receive_json()["revision"] > initial_revision for _ in range(2))
+
+@pytest.fixture
+def websocket(client, owner):
+    with client.websocket_connect(f"{owner.store_path}/notifications") as connection:
+        yield connection
+
+
+def receive_revisions(websocket):
+    # A LISTEN connection that has just opened, or a notification from the test's setup, can
+    # announce the current revision again.
+    return (websocket.receive_json()["revision"] for _ in range(3))
+
+
+def test_write_announces_a_higher_revision(websocket, owner):
+    websocket.send_json({"token": owner.token})
+    initial_revision = websocket.receive_json()["revision"]
+
+    owner.create_item()
+
+    assert any(revision > initial_revision for revision in receive_revisions(websocket))
+
+
+@pytest.mark.parametrize(
+    "payload",
+    [{"text": '{"token": "invalid"}'}, {"text": "{}"}, {"text": "token"}, {"bytes": b"token"}],
+)
+def test_invalid_first_message_closes_the_socket(websocket, payload):
+    websocket.send({"type": "websocket.receive", **payload})
+
+    assert websocket.receive()["code"] == POLICY_VIOLATION
+
+
+def test_token_of_another_store_closes_the_socket(websocket, other_owner):
+    websocket.send_json({"token": other_owner.token})
+
+    assert websocket.receive()["code"] == POLICY_VIOLATION
+
+
+def test_removing_a_member_closes_their_socket(websocket, owner, staff):
+    websocket.send_json({"token": staff.token})
+    websocket.receive_json()
+
+    owner.delete(f"{owner.store_path}/members/{staff.user_id}")
+
+    with pytest.raises(WebSocketDisconnect) as disconnect:
+        list(receive_revisions(websocket))
+    assert disconnect.value.code == POLICY_VIOLATION
