@@ -13,6 +13,7 @@ from vitrine.auth.password_reset import delete_expired_reset_codes
 from vitrine.config import Settings
 from vitrine.photos.storage import delete_orphaned_photos
 from vitrine.rate_limits import delete_expired_rate_limits
+from vitrine.spreadsheets.cleanup import delete_abandoned_imports
 
 # A job must be idempotent, because several workers run it one after another.
 Job = Callable[[Session], object]
@@ -22,6 +23,7 @@ def list_jobs(settings: Settings) -> dict[str, Job]:
     return {
         "reset_codes": delete_expired_reset_codes,
         "rate_limits": delete_expired_rate_limits,
+        "imports": delete_abandoned_imports,
         "photos": partial(delete_orphaned_photos, photo_directory=settings.photo_directory),
     }
 

@@ -12,13 +12,14 @@ from vitrine.auth.tokens import decode_token
 from vitrine.config import Settings
 from vitrine.error_handlers import create_error_response
 from vitrine.errors import DomainError, TooLargeError
+from vitrine.spreadsheets.tables import MAX_FILE_MEGABYTES
 
 MEGABYTE = 1024 * 1024
 MAX_JSON_MEGABYTES = 1
 # The routes whose POST body may be larger. All of them need a token.
 MAX_MEGABYTES_BY_PATH = {
     re.compile(r"/items/[^/]+/photo$"): 15,
-    re.compile(r"/stores/[^/]+/imports$"): 25,
+    re.compile(r"/stores/[^/]+/imports$"): MAX_FILE_MEGABYTES,
     # One selection per line of an audit of 100,000 items.
     re.compile(r"/audits/[^/]+/apply$"): 25,
 }

@@ -6,10 +6,12 @@ import time_machine
 from sqlalchemy import delete, func, select
 
 from tests.photos.images import create_item_with_photo, list_photo_files, post_photo
+from tests.security.scenario import create_import
 from vitrine.auth.models import ResetCodeRow
 from vitrine.jobs import run_job, run_scheduler
 from vitrine.photos.storage import get_photo_path
 from vitrine.rate_limits import RateLimitRow
+from vitrine.spreadsheets.models import ImportRow
 
 
 @pytest.fixture
@@ -34,6 +36,8 @@ def run_jobs(session_factory, settings):
         (ResetCodeRow, timedelta(minutes=16), 0),
         (RateLimitRow, timedelta(hours=23), 2),
         (RateLimitRow, timedelta(hours=25), 0),
+        (ImportRow, timedelta(hours=23), 1),
+        (ImportRow, timedelta(hours=25), 0),
     ],
 )
 def test_rows_are_deleted_once_expired(
@@ -42,6 +46,7 @@ def test_rows_are_deleted_once_expired(
     with session_factory.begin() as session:
         session.execute(delete(model))
     owner.post("/auth/reset-request", json={"email": owner.email})
+    create_import(owner)
 
     run_jobs(delay)
 
