@@ -1,0 +1,73 @@
+/** The stored layout of the replica: small parts, so that a change rewrites few of them. */
+import { type Bucket, type Buckets, EMPTY_BUCKET, EMPTY_BUCKETS } from '@app/domain/buckets';
+import type { StoreData } from '@app/domain/storeData';
+
+import type { PersistedReplica } from '../replicaSlice';
+import { splitIntoChunks } from './PartStorage';
+
+export type Parts = Map<string, unknown>;
+
+type Header = Omit<PersistedReplica, 'serverState' | 'mutationQueue' | 'rejectedMutations'>;
+type StoreHeader = Omit<StoreData, 'items' | 'auditLines'>;
+
+const LIST_CHUNK_SIZE = 100;
+
+function addList(parts: Parts, name: string, values: readonly unknown[]): void {
+  splitIntoChunks(values, LIST_CHUNK_SIZE).forEach((chunk, index) =>
+    parts.set(`${name}/${index}`, chunk),
+  );
+}
+
+function readList<T>(parts: Parts, name: string): T[] {
+  const values: T[] = [];
+  for (let index = 0; parts.has(`${name}/${index}`); index += 1) {
+    values.push(...(parts.get(`${name}/${index}`) as T[]));
+  }
+  return values;
+}
+
+function addBuckets(parts: Parts, name: string, buckets: Buckets<unknown>): void {
+  buckets.forEach((bucket, index) => {
+    if (bucket !== EMPTY_BUCKET) {
+      parts.set(`${name}/${index}`, bucket);
+    }
+  });
+}
+
+function readBuckets<T>(parts: Parts, name: string): Buckets<T> {
+  return EMPTY_BUCKETS.map((empty, index) => (parts.get(`${name}/${index}`) ?? empty) as Bucket<T>);
+}
+
+export function splitReplica(replica: PersistedReplica): Parts {
+  const { serverState, mutationQueue, rejectedMutations, ...header } = replica;
+  const parts: Parts = new Map([['header', header]]);
+  addList(parts, 'mutationQueue', mutationQueue);
+  addList(parts, 'rejectedMutations', rejectedMutations);
+
+  if (serverState) {
+    const { items, auditLines, ...storeHeader } = serverState;
+    parts.set('storeHeader', storeHeader);
+    parts.set('syncedAuditIds', Object.keys(auditLines));
+    addBuckets(parts, 'items', items);
+    Object.entries(auditLines).forEach(([id, lines]) => addBuckets(parts, `lines/${id}`, lines));
+  }
+  return parts;
+}
+
+function joinStoreData(parts: Parts): StoreData {
+  const auditIds = parts.get('syncedAuditIds') as string[];
+  return {
+    ...(parts.get('storeHeader') as StoreHeader),
+    items: readBuckets(parts, 'items'),
+    auditLines: Object.fromEntries(auditIds.map(id => [id, readBuckets(parts, `lines/${id}`)])),
+  };
+}
+
+export function joinReplica(parts: Parts): PersistedReplica {
+  return {
+    ...(parts.get('header') as Header),
+    mutationQueue: readList(parts, 'mutationQueue'),
+    rejectedMutations: readList(parts, 'rejectedMutations'),
+    serverState: parts.has('storeHeader') ? joinStoreData(parts) : null,
+  };
+}

@@ -1,0 +1,51 @@
+import { v4 as uuidv4 } from 'uuid';
+
+import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/mutations';
+import { mutationsQueued, mutationsWithdrawn } from '@app/redux/replicaSlice';
+
+import type { SyncContext } from './SyncContext';
+
+/** Adds mutations to the queue, and releases them for sending once they are stored. */
+export class Outbox {
+  private readonly unstoredIds = new Set<string>();
+
+  constructor(private readonly context: SyncContext) {}
+
+  async queueMutations(
+    drafts: MutationDraft[],
+    replacedRejections: RejectedMutation[],
+  ): Promise<Mutation[]> {
+    const { store, saveState } = this.context;
+    const occurredAt = this.getOccurredAt();
+    // A refused mutation that is queued again keeps its `occurredAt` and gets a new id.
+    const mutations = drafts.map(draft => ({ occurredAt, ...draft, id: uuidv4() }));
+
+    mutations.forEach(({ id }) => this.unstoredIds.add(id));
+    store.dispatch(mutationsQueued({ mutations, replacedRejections }));
+    try {
+      await saveState();
+      return mutations;
+    } catch (error) {
+      store.dispatch(mutationsWithdrawn({ mutations, replacedRejections }));
+      throw error;
+    } finally {
+      mutations.forEach(({ id }) => this.unstoredIds.delete(id));
+    }
+  }
+
+  /** Returns the queue up to the first mutation that may still be withdrawn. */
+  listStoredMutations(): Mutation[] {
+    const queue = this.context.store.getState().replica.mutationQueue;
+    const unstoredIndex = queue.findIndex(({ id }) => this.unstoredIds.has(id));
+    return unstoredIndex < 0 ? queue : queue.slice(0, unstoredIndex);
+  }
+
+  /** Estimates the server's time. It never goes back, even if the phone's clock is set back. */
+  private getOccurredAt(): string {
+    const { clockOffsetMs, mutationQueue, lastSyncedAt } = this.context.store.getState().replica;
+    const knownTimes = [mutationQueue.at(-1)?.occurredAt, lastSyncedAt].map(timestamp =>
+      timestamp ? Date.parse(timestamp) : 0,
+    );
+    return new Date(Math.max(Date.now() + clockOffsetMs, ...knownTimes)).toISOString();
+  }
+}
