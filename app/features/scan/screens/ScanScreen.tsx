@@ -1,0 +1,9 @@
+import { Screen } from '@app/components/screen/Screen';
+
+export function ScanScreen() {
+  return (
+    <Screen title="Scan" hasLargeTitle>
+      {null}
+    </Screen>
+  );
+}

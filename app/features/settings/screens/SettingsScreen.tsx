@@ -1,0 +1,9 @@
+import { Screen } from '@app/components/screen/Screen';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings" hasLargeTitle>
+      {null}
+    </Screen>
+  );
+}

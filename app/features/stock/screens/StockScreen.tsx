@@ -1,0 +1,9 @@
+import { Screen } from '@app/components/screen/Screen';
+
+export function StockScreen() {
+  return (
+    <Screen title="Stock" hasLargeTitle>
+      {null}
+    </Screen>
+  );
+}

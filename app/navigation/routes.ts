@@ -1,0 +1,59 @@
+/** Every route and its parameters. Parameters carry ids and plain values, never callbacks. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { TagField } from '@app/domain/tags';
+
+export type TabRoutes = {
+  Stock: undefined;
+  Scan: undefined;
+  Audits: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  // Before the user is in a store
+  SignIn: undefined;
+  SignUp: undefined;
+  StoreSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Stock
+  Summary: undefined;
+  Activity: undefined;
+
+  // Items
+  ItemDetail: { itemId: string };
+  ItemForm:
+    | { mode: 'create'; prefilledTag?: { field: TagField; tag: string } }
+    | { mode: 'edit' | 'duplicate'; itemId: string }
+    | { mode: 'fix'; rejectedMutationId: string };
+
+  // Scanning
+  AuditScan: { auditId: string };
+  MoveByScan: undefined;
+
+  // Audits
+  AuditSession: { auditId: string };
+  AuditReport: { auditId: string };
+
+  // Spreadsheets and labels
+  Import: undefined;
+  Export: undefined;
+  /** Without `itemId`, the labels are for the stock list as it is filtered now. */
+  Labels: { itemId?: string };
+
+  // Settings
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the same
+    interface RootParamList extends StackRoutes {}
+  }
+}
