@@ -39,10 +39,17 @@ class ImportClient:
     def __init__(self, user):
         self.user = user
 
-    def post_file(self, content, **options):
+    @classmethod
+    def create_with_store(cls, create_user):
+        """For property-based tests, whose examples cannot each get a fixture."""
+        user = create_user()
+        user.create_store()
+        return cls(user)
+
+    def post_file(self, content):
         data = content.encode() if isinstance(content, str) else content
         files = {"file": ("stock", data)}
-        return self.user.post(f"{self.user.store_path}/imports", files=files, **options)
+        return self.user.post(f"{self.user.store_path}/imports", files=files)
 
     def preview_file(self, content, **changes):
         preview = get_json(self.post_file(content))

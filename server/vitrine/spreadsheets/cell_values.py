@@ -2,16 +2,16 @@
 
 import re
 from collections.abc import Mapping
-from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
 from vitrine.items.schemas import ItemStatus, parse_optional_tag
 from vitrine.items.tags import INVISIBLE_CHARACTERS
 from vitrine.spreadsheets.cells import Cell, format_cell
 from vitrine.spreadsheets.fields import (
-    DECIMAL_FIELDS,
     IDENTIFIER_FIELDS,
     TAG_FIELDS,
+    WEIGHT_FIELDS,
     InvalidRowError,
 )
 from vitrine.spreadsheets.numbers import (
@@ -35,8 +35,11 @@ PLACEHOLDER = re.compile(r"[-\u2013\u2014]*|n/a|n\.a\.|na|nil|null|none|nan|\\n"
 FORMULA_ERROR = re.compile(r"#(NULL!|DIV/0!|VALUE!|REF!|NAME\?|NUM!|N/A)")
 # Spreadsheets write the exponent's sign, so `4E10250` is a tag and `4E+12` is not.
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+|\d[.,]\d+E\d+", re.IGNORECASE)
+# A whole number that a program has written as a float.
+WHOLE_FLOAT = re.compile(r"\d+\.0")
 MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
 DATE = re.compile(rf"\d{{4}}-\d\d-\d\d|\d\d?-{MONTH}|{MONTH}-\d\d", re.IGNORECASE)
+CACHE_SIZE = 32_768
 FLOATING_POINT_NOISE = Decimal("0.00001")
 
 
@@ -62,48 +65,48 @@ def _require_undamaged_text(field: ImportField, text: str) -> None:
 
 
 def clean_code(text: str) -> str:
-    return INVISIBLE_CHARACTERS.sub("", " ".join(text.split())).strip()
+    code = INVISIBLE_CHARACTERS.sub("", " ".join(text.split())).strip()
+    return code.removesuffix(".0") if WHOLE_FLOAT.fullmatch(code) else code
 
 
-@dataclass(frozen=True)
 class CellParser:
-    decimal_separator: DecimalSeparator
-    # From the header of each weight column.
-    weight_units: Mapping[ImportField, str]
+    def __init__(
+        self, decimal_separator: DecimalSeparator, weight_units: Mapping[ImportField, str]
+    ) -> None:
+        """`weight_units` has the unit in the header of each weight column."""
+        self._decimal_separator = decimal_separator
+        self._weight_units = weight_units
+        self._parse_cached = lru_cache(CACHE_SIZE)(self._parse_cell)
 
     def parse_cells(self, cells: Mapping[ImportField, Cell], notices: set[str]) -> FieldValues:
         """Return a value per cell, None for an empty one. Karat stays text."""
         values: FieldValues = {}
         for field, cell in cells.items():
             try:
-                values[field] = self._parse_cell(field, cell, notices)
+                value = values[field] = self._parse_cached(field, cell)
             except ValueError as error:
                 raise InvalidRowError(field, str(error)) from error
+            if isinstance(value, Decimal):
+                values[field] = round_to_thousandths(value)
+                if abs(value - values[field]) > FLOATING_POINT_NOISE:
+                    notices.add("Rounded to 3 decimals")
         return values
 
-    def _parse_cell(self, field: ImportField, cell: Cell, notices: set[str]) -> object:
+    def _parse_cell(self, field: ImportField, cell: Cell) -> object:
         text = format_cell(cell)
         if PLACEHOLDER.fullmatch(text):
             return None
         _require_undamaged_text(field, text)
-        if field in DECIMAL_FIELDS:
-            return self._parse_decimal(field, cell, notices)
         if field in TAG_FIELDS:
-            return parse_optional_tag(text)
+            return parse_optional_tag(clean_code(text))
+        if field in WEIGHT_FIELDS:
+            return parse_weight(cell, self._decimal_separator, self._weight_units[field])
+        if field == "price":
+            return parse_price(cell, self._decimal_separator)
         if field == "quantity":
-            return parse_quantity(cell, self.decimal_separator)
+            return parse_quantity(cell, self._decimal_separator)
         if field == "status":
             return _parse_status(text)
         if field in MULTILINE_FIELDS:
             return text.replace("\r\n", "\n")
         return (clean_code(text) if field in CODE_FIELDS else " ".join(text.split())) or None
-
-    def _parse_decimal(self, field: ImportField, cell: Cell, notices: set[str]) -> Decimal:
-        if field == "price":
-            number = parse_price(cell, self.decimal_separator)
-        else:
-            number = parse_weight(cell, self.decimal_separator, self.weight_units[field])
-        rounded_number = round_to_thousandths(number)
-        if abs(number - rounded_number) > FLOATING_POINT_NOISE:
-            notices.add("Rounded to 3 decimals")
-        return rounded_number

@@ -1,6 +1,7 @@
 """Cells and rows as both file formats deliver them, and the limits on their number."""
 
 from collections.abc import Iterable
+from sys import intern
 from typing import NamedTuple
 
 from vitrine.errors import InvalidFieldError, TooLargeError
@@ -15,6 +16,8 @@ MAX_SHOWN_LENGTH = 80
 WHITESPACE = "".join(
     chr(code) for code in range(0x3001) if chr(code).isspace() and not 0x1C <= code <= 0x1F
 )
+# Fixed-width exports pad with NUL.
+PADDING = f"{WHITESPACE}\0"
 
 # Only XLSX has floats, which need no decimal separator. An empty cell is "".
 Cell = str | float
@@ -24,6 +27,8 @@ class Row(NamedTuple):
     # 1-based, as a spreadsheet program shows it.
     number: int
     cells: list[Cell]
+    # The number of cells in the file, which includes trailing empty ones.
+    width: int
 
     def get_cell(self, index: int) -> Cell:
         return self.cells[index] if index < len(self.cells) else ""
@@ -53,11 +58,12 @@ def collect_rows(records: Iterable[list[Cell]]) -> list[Row]:
     rows: list[Row] = []
     cell_count = 0
     for number, record in enumerate(records, start=1):
-        cells = [cell.strip(WHITESPACE) if isinstance(cell, str) else cell for cell in record]
+        # Most values repeat, so interning them saves much of a large table's memory.
+        cells = [intern(cell.strip(PADDING)) if isinstance(cell, str) else cell for cell in record]
         while cells and cells[-1] == "":
             cells.pop()
         if cells:
-            rows.append(Row(number, cells))
+            rows.append(Row(number, cells, len(record)))
         cell_count += len(record)
         if len(rows) > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
             raise TooManyRowsError

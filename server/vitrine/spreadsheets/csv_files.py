@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
@@ -19,9 +20,11 @@ from vitrine.spreadsheets.cells import (
 from vitrine.spreadsheets.fields import FIELD_LABELS, format_value
 from vitrine.spreadsheets.headers import score_header_rows
 
+# In order of preference: text that is valid UTF-8 is almost never anything else.
 ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
 DELIMITERS = ",;\t|"
 SAMPLE_LENGTH = 65_536
+BINARY_START = re.compile(r"[^\r\n]*[\x00-\x08]")
 LEGACY_ENCODING_NOTICE = (
     "Letters were read as Western European. If any look wrong, save the file as CSV UTF-8."
 )
@@ -52,10 +55,9 @@ def _unprotect_text(text: str) -> str:
 def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:
     lines = io.StringIO(sample, newline="")
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
-    rows = [
-        Row(0, [*record[:MAX_COLUMN_COUNT]]) for record in islice(reader, HEADER_SEARCH_ROW_COUNT)
-    ]
-    return score_header_rows(rows), sum(len(row.cells) for row in rows)
+    records = islice(reader, HEADER_SEARCH_ROW_COUNT)
+    rows = collect_rows([*record[:MAX_COLUMN_COUNT]] for record in records)
+    return score_header_rows(rows), sum(row.width for row in rows)
 
 
 def _iterate_records(text: str, delimiter: str) -> Iterator[list[Cell]]:
@@ -74,10 +76,14 @@ def _iterate_records(text: str, delimiter: str) -> Iterator[list[Cell]]:
 
 def read_csv(content: bytes) -> tuple[list[Row], str, list[str]]:
     """Return the rows, the delimiter and notices for the user."""
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded is None:
-        raise UnreadableFileError("This file can't be read. Save it as XLSX or CSV UTF-8.")
+    # The library's own ranking prefers cp1252 for some Chinese names, so take all that decode.
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     text = str(decoded)
+    if decoded is None or BINARY_START.match(text):
+        raise UnreadableFileError("This file can't be read. Save it as XLSX or CSV UTF-8.")
     sample = text[:SAMPLE_LENGTH]
     delimiter = max(DELIMITERS, key=lambda candidate: _score_delimiter(sample, candidate))
     is_legacy = decoded.encoding == "cp1252" and not text.isascii()

@@ -22,6 +22,7 @@ NUMBER_FIELDS: tuple[ImportField, ...] = (*DECIMAL_FIELDS, "quantity")
 
 class NumberText(NamedTuple):
     row_number: int
+    field: ImportField
     text: str
     # Empty for a price or a quantity.
     weight_unit: str
@@ -35,6 +36,12 @@ class NumberText(NamedTuple):
         """Return whether an ambiguous text, read as thousands, is too heavy for an item."""
         thousands, unit = parse_amount(self.text, self.separators[1])
         return thousands > MAX_WEIGHT_G and self.weight_unit not in ("", "mg") and unit != "mg"
+
+    def is_unlikely(self, separator: DecimalSeparator) -> bool:
+        """Few pieces weigh a kilogram, and prices with a decimal comma rarely have 3 decimals."""
+        if self.weight_unit:
+            return separator != self.separators[0]
+        return self.field == "price" and separator == self.separators[0] == ","
 
     def create_option(self, separator: DecimalSeparator) -> DecimalOption:
         number, unit = parse_amount(self.text, separator)
@@ -53,7 +60,7 @@ def _iterate_number_texts(
                 cell = row.get_cell(index)
                 if isinstance(cell, str) and cell not in seen_cells:
                     seen_cells.add(cell)
-                    yield NumberText(row.number, cell, unit)
+                    yield NumberText(row.number, field, cell, unit)
 
 
 def choose_decimal_separator(
@@ -77,16 +84,13 @@ def choose_decimal_separator(
         is_implied_by_delimiter = mark == "." and table.delimiter == ","
         if mark not in evidence and (is_implied_by_delimiter or number.exceeds_weight_limit()):
             evidence.add(mark)
-    # Few pieces weigh a kilogram, so the owner confirms a weight that would be read as thousands.
-    heavy_numbers = [
-        number
-        for number in ambiguous_numbers
-        if number.weight_unit and number.separators[0] not in evidence
-    ]
-    if len(evidence) == 1 and not heavy_numbers:
-        return evidence.pop(), None
+    if len(evidence) == 1:
+        separator = evidence.pop()
+        ambiguous_numbers = [text for text in ambiguous_numbers if text.is_unlikely(separator)]
+        if not ambiguous_numbers:
+            return separator, None
 
-    example = (heavy_numbers or ambiguous_numbers)[0]
+    example = ambiguous_numbers[0]
     fraction, thousands = map(example.create_option, example.separators)
     question = DecimalQuestion(
         message=f"Row {example.row_number} says {example.text}. "

@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from vitrine.items.metals import is_gold
 from vitrine.items.rules import compute_adjusted_stock
 from vitrine.items.schemas import MAX_QUANTITY, QuantityAdjustment
+from vitrine.spreadsheets.cell_values import PLACEHOLDER
 from vitrine.spreadsheets.cells import Cell, format_cell
 from vitrine.spreadsheets.fields import (
     DECIMAL_FIELDS,
@@ -29,7 +30,8 @@ def find_edited_cells(
 ) -> dict[ImportField, Cell]:
     """Drop cells that are as an export writes them, so that no import rule can alter them."""
     # A row without tags keeps the item's, which an earlier import of that row may have generated.
-    has_tag = any(cells.get(field, "") != "" for field in TAG_FIELDS)
+    tag_texts = (format_cell(cells.get(field, "")) for field in TAG_FIELDS)
+    has_tag = not all(map(PLACEHOLDER.fullmatch, tag_texts))
     return {
         field: cell
         for field, cell in cells.items()

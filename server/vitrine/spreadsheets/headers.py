@@ -8,16 +8,20 @@ from itertools import zip_longest
 from vitrine.spreadsheets.cells import HEADER_SEARCH_ROW_COUNT, Row, format_cell, truncate_text
 from vitrine.spreadsheets.fields import HEADER_ALIASES, WEIGHT_FIELDS
 from vitrine.spreadsheets.metal_text import is_common_purity
-from vitrine.spreadsheets.numbers import GRAMS_PER_UNIT
+from vitrine.spreadsheets.numbers import GRAMS_PER_UNIT, OUNCE_UNITS
 from vitrine.spreadsheets.schemas import ImportField
 
 WORD = re.compile(r"[^\W_]+")
 CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 BRACKETED_TEXT = re.compile(r"\(.*?\)|\[.*?\]")
-# "k", "g" and "gr" also begin aliases, so only a trailing unit is dropped.
-TRAILING_UNIT = re.compile(rf" (in )?({'|'.join(GRAMS_PER_UNIT)}|oz|eur|usd|gbp|inr|aed|rs)$")
-SPELLINGS = {"weight": re.compile("wg?t$"), "no": re.compile("(number|num|nr)$")}
 CARAT_WORDS = {"ct", "cts", "carat", "carats"}
+# Includes units that are refused, so that they are not taken for grams.
+WEIGHT_UNITS = [*GRAMS_PER_UNIT, *OUNCE_UNITS, "lb", "lbs"]
+AMOUNT_UNITS = [*WEIGHT_UNITS, "eur", "usd", "gbp", "inr", "aed", "rs"]
+UNITS = {*AMOUNT_UNITS, *CARAT_WORDS, "k", "kt", "pcs", "mm", "cm"}
+# "g" and "gr" also begin aliases, so only a trailing unit is dropped.
+TRAILING_UNIT = re.compile(rf" (in )?({'|'.join(AMOUNT_UNITS)})$")
+SPELLINGS = {"weight": re.compile("wg?t$"), "no": re.compile("(number|num|nr)$")}
 STONE_GROUP = re.compile(r"(stone|gem|gemstone|diamond|dia)s?(details?)?")
 STONE_DETAIL = re.compile("pieces|pcs|qty|quantity|weight|cts?|carats?|colour|size|name|type|price")
 
@@ -72,6 +76,15 @@ def find_header_index(rows: Sequence[Row]) -> int | None:
     index = next(index for index, width in enumerate(widths) if width * 2 > max(widths))
     has_digits = any(text[:1].isdigit() for text in get_header_texts(rows[index]))
     return None if has_digits else index
+
+
+def append_units(headers: Sequence[str], texts: Sequence[str]) -> list[str] | None:
+    """Add a row of units to the names above it, or return None if `texts` are not units."""
+    units = ["".join(split_words(text)) for text in texts]
+    if not any(units) or not UNITS.issuperset(filter(None, units)):
+        return None
+    pairs = zip_longest(headers, units, fillvalue="")
+    return [f"{header} ({unit})" if unit else header for header, unit in pairs]
 
 
 def merge_header_rows(upper_texts: Sequence[str], lower_texts: Sequence[str]) -> list[str] | None:
@@ -129,6 +142,6 @@ def get_weight_unit(header: str) -> str:
     """Return the unit that ends a header such as `Weight (dwt)`, or `g`."""
     words = split_words(header)
     for unit in ("".join(words[-2:]), "".join(words[-1:])):
-        if unit in GRAMS_PER_UNIT or unit == "oz":
+        if unit in WEIGHT_UNITS or unit in CARAT_WORDS:
             return unit
     return "g"

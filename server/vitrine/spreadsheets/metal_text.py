@@ -1,6 +1,7 @@
 """Finds metal, purity and colour in text such as `14KW`, `SV925` or `BANGLE 916`."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 from functools import lru_cache, partial
 
@@ -17,6 +18,7 @@ KARAT_BY_FINENESS = {
 # Several metals are sold at these.
 SHARED_FINENESSES = {999, 995, 990, 958, 950, 900, 850, 800}
 SILVER_FINENESSES = {925, 935, 835, 830}
+DECIMAL_FINENESSES = {999, 925, 916}
 KNOWN_FINENESSES = {*KARAT_BY_FINENESS, *SHARED_FINENESSES, *SILVER_FINENESSES}
 
 METAL_WORDS = {
@@ -123,6 +125,13 @@ def _get_fineness(match: re.Match[str]) -> int:
     return int(re.sub(r"\D", "", match["digits"]).lstrip("0")[:3].ljust(3, "0"))
 
 
+def _is_fineness(match: re.Match[str], *, is_name: bool) -> bool:
+    # In a name, 37.5 and 0.750 are more often a length and a stone's weight.
+    is_unmarked_decimal = not match["digits"][:3].isdigit() and "%" not in match[0]
+    finenesses = DECIMAL_FINENESSES if is_name and is_unmarked_decimal else KNOWN_FINENESSES
+    return _get_fineness(match) in finenesses
+
+
 def _find_metals(text: str, fineness: re.Match[str] | None) -> list[str]:
     """Return the metals that `text` names, in order of appearance."""
     positions = {
@@ -145,10 +154,10 @@ def _find_colour(text: str, purities: list[re.Match[str]], pattern: re.Pattern[s
 
 
 def _parse_text(text: str, *, is_name: bool) -> MetalText:
-    text = RHODIUM_FINISH.sub("", " ".join(text.split()))
+    text = RHODIUM_FINISH.sub("", " ".join(unicodedata.normalize("NFKC", text).split()))
     karats = (match for match in KARAT.finditer(text) if not is_name or _is_gold_karat(match))
     finenesses = (
-        match for match in FINENESS.finditer(text) if _get_fineness(match) in KNOWN_FINENESSES
+        match for match in FINENESS.finditer(text) if _is_fineness(match, is_name=is_name)
     )
     karat, fineness = next(karats, None), next(finenesses, None)
     purities = [match for match in (karat, fineness) if match]

@@ -1,6 +1,6 @@
 """Combines a row's metal, karat, colour and name into the item's metal, karat and colour."""
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping
 
 from vitrine.items.metals import is_gold
 from vitrine.spreadsheets.cells import truncate_text
@@ -69,9 +69,7 @@ class MetalCells:
         return purity.gold_karat or self._metal.gold_karat
 
 
-def iterate_descriptions(
-    values: FieldValues, fields: Sequence[ImportField] = DESCRIPTION_FIELDS
-) -> Iterator[MetalText]:
-    for field in fields:
+def iterate_descriptions(values: FieldValues) -> Iterator[MetalText]:
+    for field in DESCRIPTION_FIELDS:
         if text := values.get(field):
             yield parse_item_name(text[:MAX_DESCRIPTION_LENGTH])

@@ -93,9 +93,10 @@ class NewRowCompleter:
         values["colour"] = colour or ""
 
     def _derive_metal(self, values: FieldValues, cells: MetalCells, notices: set[str]) -> str:
-        named_metal = _find_first(
-            text.metal or text.implied_metal for text in iterate_descriptions(values)
-        )
+        descriptions = list(iterate_descriptions(values))
+        named_metal = _find_first(text.metal for text in descriptions)
+        if named_metal is None and cells.implied_metal is None:
+            named_metal = _find_first(text.implied_metal for text in descriptions)
         if named_metal:
             notices.add("Metal read from the name or description")
             return named_metal
@@ -110,7 +111,7 @@ class NewRowCompleter:
     def _complete_identifiers(self, values: FieldValues, notices: set[str]) -> None:
         if "productCode" not in values:
             values["productCode"] = self._generate_number()
-            notices.add("Product code generated. Importing this file again would add them again")
+            notices.add("Product code generated. A second import would add these items again")
         if "productNo" not in values:
             values["productNo"] = self._generate_number()
             notices.add("Product no. generated")

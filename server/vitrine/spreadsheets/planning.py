@@ -4,9 +4,8 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
 
-from vitrine.items.schemas import ItemCreate
 from vitrine.spreadsheets.cell_values import CellParser
-from vitrine.spreadsheets.cells import Row, format_cell, truncate_text
+from vitrine.spreadsheets.cells import Cell, Row, format_cell, truncate_text
 from vitrine.spreadsheets.decimal_separators import choose_decimal_separator
 from vitrine.spreadsheets.fields import FIELD_LABELS, WEIGHT_FIELDS, InvalidRowError, format_value
 from vitrine.spreadsheets.headers import get_weight_unit
@@ -42,8 +41,8 @@ class RowResults:
     table: Table
     options: ImportOptions
     names: NameLists
-    new_items: list[ItemCreate] = field(default_factory=list)
-    updates: list[PlannedUpdate] = field(default_factory=list)
+    new_items: list[str] = field(default_factory=list)
+    updates: list[str] = field(default_factory=list)
     new_rows: list[NewImportRow] = field(default_factory=list)
     updated_rows: list[UpdatedImportRow] = field(default_factory=list)
     unchanged_rows: list[UnchangedImportRow] = field(default_factory=list)
@@ -61,7 +60,7 @@ class RowResults:
         self.net_weight += (row.values.get("netWeightG") or 0) * quantity
 
         if isinstance(row, NewRow):
-            self.new_items.append(row.item)
+            self.new_items.append(row.item.model_dump_json(exclude_unset=True))
             if len(self.new_rows) < MAX_LISTED_COUNT:
                 details = {"row_number": row_number, "location": row.values["location"]}
                 self.new_rows.append(NewImportRow.model_validate(row.item.model_dump() | details))
@@ -76,18 +75,22 @@ class RowResults:
                 )
 
     def add_invalid_row(self, row: Row, error: InvalidRowError) -> None:
+        index = self.options.column_indexes.get(error.field)
+        if index is None:
+            self._add_problem(row, FIELD_LABELS[error.field], "", str(error))
+        else:
+            self._add_problem(row, self.table.headers[index], row.get_cell(index), str(error))
+
+    def add_shifted_row(self, row: Row) -> None:
+        message = "This row has more cells than there are columns. Check it for a stray separator"
+        self._add_problem(row, self.table.headers[len(row.cells) - 1], row.cells[-1], message)
+
+    def _add_problem(self, row: Row, column: str, cell: Cell, message: str) -> None:
         self.invalid_count += 1
         if len(self.invalid_rows) < MAX_LISTED_INVALID_COUNT:
-            index = self.options.column_indexes.get(error.field)
+            value = truncate_text(format_cell(cell))
             self.invalid_rows.append(
-                InvalidImportRow(
-                    row_number=row.number,
-                    column=FIELD_LABELS[error.field]
-                    if index is None
-                    else self.table.headers[index],
-                    value="" if index is None else truncate_text(format_cell(row.get_cell(index))),
-                    message=str(error),
-                )
+                InvalidImportRow(row_number=row.number, column=column, value=value, message=message)
             )
 
     def _create_item_values(self, values: FieldValues) -> ItemValues:
@@ -98,13 +101,12 @@ class RowResults:
 
     def _add_update(self, row_number: int, row: ExistingRow) -> None:
         new_values = {name: row.values[name] for name in row.replaced_values}
-        self.updates.append(
-            PlannedUpdate(
-                item_id=row.item_id,
-                old_values=self._create_item_values(row.replaced_values),
-                new_values=self._create_item_values(new_values),
-            )
+        update = PlannedUpdate(
+            item_id=row.item_id,
+            old_values=self._create_item_values(row.replaced_values),
+            new_values=self._create_item_values(new_values),
         )
+        self.updates.append(update.model_dump_json(exclude_unset=True))
         if len(self.updated_rows) < MAX_LISTED_COUNT:
             changes = [
                 ImportFieldChange(
@@ -159,6 +161,9 @@ def plan_import(
     names = resolver.names
     results = RowResults(table, options, names)
     for row in rows:
+        if row.number in table.shifted_row_numbers:
+            results.add_shifted_row(row)
+            continue
         try:
             results.add_valid_row(row.number, resolver.resolve_row(row))
         except InvalidRowError as error:

@@ -5,9 +5,10 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
+from pydantic_core import to_json
 
 from vitrine.errors import InvalidFieldError
-from vitrine.items.schemas import ItemChanges, ItemCreate, Quantity
+from vitrine.items.schemas import ItemChanges, Quantity
 from vitrine.schemas import OMITTED
 from vitrine.spreadsheets.schemas import (
     DecimalSeparator,
@@ -63,8 +64,9 @@ class ImportPlan(BaseModel):
 
     # The store's revision that the file was compared with.
     revision: int
-    new_items: list[ItemCreate]
-    updates: list[PlannedUpdate]
+    # Each `ItemCreate` and `PlannedUpdate` as JSON, which takes far less memory than the model.
+    new_items: list[str]
+    updates: list[str]
     new_location_names: dict[UUID, str]
     new_pick_list_values: list[NewPickListValue]
     unchanged_count: int
@@ -74,7 +76,7 @@ class ImportPlan(BaseModel):
 
 
 def compress_model(model: BaseModel) -> bytes:
-    return zlib.compress(model.model_dump_json(exclude_unset=True).encode(), level=1)
+    return zlib.compress(to_json(model), level=1)
 
 
 def decompress_model(model_type: type[ModelT], data: bytes) -> ModelT:

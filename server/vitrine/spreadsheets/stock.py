@@ -11,7 +11,7 @@ from sqlalchemy import func, select
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
 from vitrine.locations.service import fetch_location_names
-from vitrine.spreadsheets.fields import FIELD_LABELS, TAG_FIELDS
+from vitrine.spreadsheets.fields import FIELD_LABELS, IDENTIFIER_FIELDS, TAG_FIELDS
 from vitrine.spreadsheets.schemas import ImportField
 from vitrine.stores.access import StoreContext
 from vitrine.stores.models import PickListRow
@@ -20,6 +20,7 @@ from vitrine.stores.schemas import PickListKind
 # An item's values as the item schemas type them, except that `location` is a name.
 FieldValues = dict[ImportField, Any]
 
+IDENTIFIER_ATTRIBUTES = {field: to_snake(field) for field in IDENTIFIER_FIELDS}
 FIELD_COLUMNS = [
     LocationRow.name if field == "location" else getattr(ItemRow, to_snake(field))
     for field in FIELD_LABELS

@@ -1,5 +1,6 @@
 """Turns an uploaded file into a table: column names and the rows under them."""
 
+from statistics import median_low
 from typing import BinaryIO
 
 from openpyxl.utils import get_column_letter
@@ -15,7 +16,12 @@ from vitrine.spreadsheets.cells import (
     truncate_text,
 )
 from vitrine.spreadsheets.csv_files import read_csv
-from vitrine.spreadsheets.headers import find_header_index, get_header_texts, merge_header_rows
+from vitrine.spreadsheets.headers import (
+    append_units,
+    find_header_index,
+    get_header_texts,
+    merge_header_rows,
+)
 from vitrine.spreadsheets.xlsx_reading import read_xlsx
 
 MAX_FILE_MEGABYTES = 25
@@ -43,6 +49,8 @@ class Table(BaseModel):
     leading_rows: list[Row]
     headers: list[str]
     rows: list[Row]
+    # CSV rows in which an unquoted delimiter has moved cells into the wrong columns.
+    shifted_row_numbers: set[int]
 
 
 def get_sample_values(rows: list[Row], column_index: int) -> list[str]:
@@ -59,10 +67,22 @@ def _read_headers(rows: list[Row]) -> tuple[list[str], int]:
     headers = get_header_texts(rows[index])
     texts_below = get_header_texts(rows[index + 1]) if index + 1 < len(rows) else []
     has_data_below = any(char.isdigit() for text in texts_below for char in text)
-    if not has_data_below and (merged_headers := merge_header_rows(headers, texts_below)):
+    merged_headers = append_units(headers, texts_below) or merge_header_rows(headers, texts_below)
+    if merged_headers and not has_data_below:
         return merged_headers, index + 2
     texts_above = get_header_texts(rows[index - 1]) if index else []
     return merge_header_rows(texts_above, headers) or headers, index + 1
+
+
+def _find_shifted_rows(header_rows: list[Row], data_rows: list[Row]) -> set[int]:
+    usual_width = median_low(row.width for row in data_rows)
+    width = max((row.width for row in header_rows), default=usual_width)
+    # Some programs end every data row, but not the header, with a delimiter.
+    return {
+        row.number
+        for row in data_rows
+        if len(row.cells) > width or row.width > max(width, usual_width)
+    }
 
 
 def _read_content(file: BinaryIO) -> bytes:
@@ -89,7 +109,7 @@ def read_table(file: BinaryIO, file_name: str) -> Table:
         raise UnreadableFileError("This file is empty.")
 
     headers, data_index = _read_headers(rows)
-    data_rows = rows[data_index:]
+    leading_rows, data_rows = rows[:data_index], rows[data_index:]
     if not data_rows:
         raise UnreadableFileError("This file has column names but no items.")
     if len(data_rows) > MAX_ROW_COUNT:
@@ -100,10 +120,11 @@ def read_table(file: BinaryIO, file_name: str) -> Table:
         file_name=truncate_text(file_name),
         delimiter=delimiter,
         notices=notices,
-        leading_rows=rows[:data_index],
+        leading_rows=leading_rows,
         headers=[
             header or f"Column {get_column_letter(number)}"
             for number, header in enumerate(headers, start=1)
         ],
         rows=data_rows,
+        shifted_row_numbers=_find_shifted_rows(leading_rows, data_rows) if delimiter else set(),
     )

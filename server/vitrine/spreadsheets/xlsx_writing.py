@@ -9,7 +9,6 @@ from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.styles.numbers import FORMAT_GENERAL, FORMAT_TEXT
 from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
 
 from vitrine.spreadsheets.fields import FIELD_LABELS, format_value
 from vitrine.spreadsheets.schemas import ImportField
@@ -28,17 +27,16 @@ WIDE_COLUMN_WIDTH = 30
 NEEDS_ESCAPE = re.compile("[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9a-fA-F]{4})")
 
 
-def _create_cell(sheet: Worksheet, field: ImportField, value: object) -> Cell | None:
+def _fill_cell(cell: Cell, field: ImportField, value: object) -> Cell | None:
     if value is None or value == "":
         return None
     if field in NUMBER_FORMATS:
-        cell = WriteOnlyCell(sheet, value)
+        cell.value = value
     else:
-        text = NEEDS_ESCAPE.sub(lambda match: f"_x{ord(match[0]):04X}_", format_value(field, value))
-        cell = WriteOnlyCell(sheet, text)
+        text = format_value(field, value)
+        cell.value = NEEDS_ESCAPE.sub(lambda match: f"_x{ord(match[0]):04X}_", text)
         # openpyxl types text that starts with "=" as a formula.
         cell.data_type = "s"
-    cell.number_format = NUMBER_FORMATS.get(field, FORMAT_TEXT)
     return cell
 
 
@@ -47,19 +45,20 @@ def write_xlsx(records: Iterable[Sequence[object]]) -> bytes:
     workbook = Workbook(write_only=True)
     sheet = workbook.create_sheet("Stock")
     sheet.freeze_panes = "A2"
-    header_cells = []
-    for number, (field, label) in enumerate(FIELD_LABELS.items(), start=1):
-        column = sheet.column_dimensions[get_column_letter(number)]
+    header_cells = [WriteOnlyCell(sheet, label) for label in FIELD_LABELS.values()]
+    # `append` writes a row at once, so all rows can share these cells, which are slow to style.
+    data_cells = [WriteOnlyCell(sheet) for _ in FIELD_LABELS]
+    for index, field in enumerate(FIELD_LABELS):
+        column = sheet.column_dimensions[get_column_letter(index + 1)]
         column.width = WIDE_COLUMN_WIDTH if field in WIDE_FIELDS else COLUMN_WIDTH
         # The column's format keeps a tag as text in rows that the user adds.
         column.number_format = NUMBER_FORMATS.get(field, FORMAT_TEXT)
-        header_cells.append(WriteOnlyCell(sheet, label))
-        header_cells[-1].font = Font(bold=True)
+        data_cells[index].number_format = column.number_format
+        header_cells[index].font = Font(bold=True)
     sheet.append(header_cells)
 
     for record in records:
-        values = zip(FIELD_LABELS, record, strict=True)
-        sheet.append([_create_cell(sheet, field, value) for field, value in values])
+        sheet.append(list(map(_fill_cell, data_cells, FIELD_LABELS, record)))
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()

@@ -1,0 +1,110 @@
+import pytest
+
+from tests.spreadsheets.import_client import select_values
+
+
+def preview_row(importer, **cells):
+    return importer.preview_file(f"Location;{';'.join(cells)}\nSafe;{';'.join(cells.values())}")
+
+
+def get_metals(preview):
+    return select_values(preview["newRows"], "metalType", "karat", "colour")
+
+
+@pytest.mark.parametrize("column", ["metal", "purity", "name"])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("22K", ("Gold", 22, "")),
+        ("22kt", ("Gold", 22, "")),
+        ("22K916", ("Gold", 22, "")),
+        ("916KDM", ("Gold", 22, "")),
+        ("91.6%", ("Gold", 22, "")),
+        ("18 CARAT", ("Gold", 18, "")),
+        ("14KW", ("Gold", 14, "White")),
+        ("K18WG", ("Gold", 18, "White")),
+        ("9ct rose gold", ("Gold", 9, "Rose")),
+        ("Gelbgold 585", ("Gold", 14, "Yellow")),
+        ("Two-tone gold 750", ("Gold", 18, "Two-tone")),
+        ("18K white gold, rhodium plated", ("Gold", 18, "White")),
+        ("Gold 999.9", ("Gold", 24, "")),
+        ("SV925", ("Silver", None, "")),
+        ("sterling silver", ("Silver", None, "")),
+        ("Silver 999", ("Silver", None, "")),
+        ("Pt 950/1000", ("Platinum", None, "")),
+    ],
+)
+def test_purity_spelling_is_read_from_any_column(importer, column, text, expected):
+    preview = preview_row(importer, **{column: text})
+
+    assert get_metals(preview) == [expected]
+
+
+def test_fineness_gives_the_karat(importer):
+    finenesses = [999, 916, 875, 833, 750, 585, 417, 375, 333, 0.916]
+    rows = "\n".join(f"Gold,{fineness},Safe" for fineness in finenesses)
+
+    preview = importer.preview_file(f"Metal,Purity,Location\n{rows}")
+
+    assert select_values(preview["newRows"], "karat") == [24, 22, 21, 20, 18, 14, 10, 9, 8, 22]
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"purity": "999"},
+        {"purity": "950"},
+        {"metal": "950/1000"},
+        {"name": "Diamond ring 0.50 ct"},
+        {"name": "Diamond ring 0.750"},
+        {"name": "Amethyst 18 ct pendant"},
+        {"name": "Chain 750 mm"},
+        {"name": "Chain 37.5"},
+        {"name": "Bangle 91.6 g"},
+        {"name": "Ring RG-585"},
+    ],
+)
+def test_text_that_names_no_metal_needs_a_default(importer, cells):
+    preview = preview_row(importer, **cells)
+
+    assert (preview["invalidCount"], preview["neededDefaults"]["metalType"]) == (1, 1)
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected"),
+    [
+        ({"name": "18ct white gold ring, diamond 0.50 ct"}, ("Gold", 18, "White")),
+        ({"name": "White pearl ring 14K"}, ("Gold", 14, "")),
+        ({"name": "Ring", "description": "Solid 21K"}, ("Gold", 21, "")),
+        ({"name": "18K gold plated 925 hoops"}, ("Silver", None, "")),
+        ({"name": "18K gold plated hoops"}, ("Gold plated", None, "")),
+        ({"name": "Silver-plated tray"}, ("Silver plated", None, "")),
+        ({"name": "Hoops 18KGP"}, ("Gold plated", None, "")),
+        ({"name": "Gold-look chain 18K", "metal": "Steel"}, ("Steel", None, "")),
+        ({"metal": "Rolled gold", "karat": "9"}, ("Gold plated", None, "")),
+        ({"metal": "Gold vermeil", "karat": "18"}, ("Gold vermeil", None, "")),
+        ({"metal": "Gold and platinum", "karat": "18"}, ("Gold and platinum", 18, "")),
+        ({"metal": "GOLD", "karat": "18", "colour": "YG"}, ("Gold", 18, "Yellow")),
+        ({"metal": "Silver", "karat": "0", "colour": "WHITE"}, ("Silver", None, "White")),
+    ],
+)
+def test_cells_combine_into_one_metal(importer, cells, expected):
+    preview = preview_row(importer, **cells)
+
+    assert get_metals(preview) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("metal", "karat", "expected"),
+    [
+        ("Silver", "18", "Only gold has a karat"),
+        ("Gold", "925", "This is not a karat or a fineness of gold"),
+        ("Gold", "0.50 ct", "This is not a karat or a fineness of gold"),
+        ("Gold", "25K", "Karat can't be more than 24"),
+        ("Gold 22K", "18", "The metal says 22 karat"),
+    ],
+)
+def test_contradictory_karat_is_invalid(importer, metal, karat, expected):
+    preview = preview_row(importer, metal=metal, karat=karat)
+
+    assert select_values(preview["invalidRows"], "column", "message") == [("karat", expected)]
