@@ -14,6 +14,7 @@ import { UserFacingError } from '@app/domain/errors';
 import { PartStorage } from './persistence/PartStorage';
 import { ReplicaStorage } from './persistence/ReplicaStorage';
 import { createReplicaReducer, type ReplicaState } from './replicaSlice';
+import { type StockQuery, stockQuerySlice } from './stockQuerySlice';
 import { type SyncStatus, syncStatusChanged, syncStatusSlice } from './syncStatusSlice';
 
 /** The version of the stored replica. A change of format raises it and migrates in `migrate`. */
@@ -21,6 +22,7 @@ const FORMAT_VERSION = 1;
 
 export interface RootState {
   replica: ReplicaState;
+  stockQuery: StockQuery;
   syncStatus: SyncStatus;
 }
 
@@ -66,7 +68,11 @@ export async function openPersistentStore(
 
   const replicaReducer = persistReducer(config, createReplicaReducer(author));
   const store = configureStore({
-    reducer: { replica: replicaReducer, syncStatus: syncStatusSlice.reducer },
+    reducer: {
+      replica: replicaReducer,
+      stockQuery: stockQuerySlice.reducer,
+      syncStatus: syncStatusSlice.reducer,
+    },
     // Both checks walk the whole state on every action.
     middleware: getDefault => getDefault({ immutableCheck: false, serializableCheck: false }),
   });

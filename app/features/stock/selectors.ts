@@ -1,8 +1,15 @@
-import type { Item } from '@app/api/generated';
-import { sortItems } from '@app/domain/itemSorts';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { filterItems } from '@app/domain/itemFilters';
+import { searchItems } from '@app/domain/search/searchItems';
 import { selectItems } from '@app/redux/selectors';
+import type { StockQuery } from '@app/redux/stockQuerySlice';
 import type { RootState } from '@app/redux/store';
 
+export const selectStockQuery = (state: RootState): StockQuery => state.stockQuery;
+
 /** The items of the stock list, in its order. */
-export const selectListedItems = (state: RootState): readonly Item[] =>
-  sortItems(selectItems(state), 'newest');
+export const selectListedItems = createSelector(
+  [selectItems, selectStockQuery],
+  (items, { text, sort, filters }) => filterItems(searchItems(items, text, sort), filters),
+);

@@ -1,0 +1,126 @@
+/** Totals of the stock. Weights are integer milligrams and values integer thousandths. */
+import type { Item } from '@app/api/generated';
+
+import { type Buckets, listBucketRecords } from './buckets';
+import { toThousandths } from './decimals';
+import { type AmountField, getCategoryKey } from './itemFilters';
+import { MAX_KARAT } from './metals';
+
+export interface StockTotals {
+  itemCount: number;
+  pieceCount: number;
+  grossWeightMg: number;
+  netWeightMg: number;
+  /** The sum of net weight times karat, which `getFineGoldMg` divides and rounds once. */
+  karatWeightMg: number;
+  valueThousandths: number;
+}
+
+export interface StockGroup extends StockTotals {
+  /** Any item of the group. Its metal and karat, location or category is the group's. */
+  firstItem: Item;
+}
+
+export type StockGrouping = 'metal' | 'location' | 'category';
+
+export interface StockSummary {
+  inStock: StockTotals;
+  missing: StockTotals;
+  /** The items in stock, in no particular order. */
+  groups: Record<StockGrouping, StockGroup[]>;
+  /** How many items in stock have no value in each field. */
+  emptyFieldCounts: Record<AmountField, number>;
+}
+
+const ZERO_TOTALS: StockTotals = {
+  itemCount: 0,
+  pieceCount: 0,
+  grossWeightMg: 0,
+  netWeightMg: 0,
+  karatWeightMg: 0,
+  valueThousandths: 0,
+};
+
+export function getFineGoldMg({ karatWeightMg }: StockTotals): number {
+  return Math.round(karatWeightMg / MAX_KARAT);
+}
+
+function computeItemTotals(item: Item): StockTotals {
+  const { quantity } = item;
+  const netWeightMg = toThousandths(item.netWeightG) * quantity;
+  return {
+    itemCount: 1,
+    pieceCount: quantity,
+    grossWeightMg: toThousandths(item.grossWeightG) * quantity,
+    netWeightMg,
+    karatWeightMg: netWeightMg * (item.karat ?? 0),
+    valueThousandths: toThousandths(item.price) * quantity,
+  };
+}
+
+function addTotals(sum: StockTotals, addend: StockTotals): void {
+  sum.itemCount += addend.itemCount;
+  sum.pieceCount += addend.pieceCount;
+  sum.grossWeightMg += addend.grossWeightMg;
+  sum.netWeightMg += addend.netWeightMg;
+  sum.karatWeightMg += addend.karatWeightMg;
+  sum.valueThousandths += addend.valueThousandths;
+}
+
+function addToGroup(
+  groups: Map<string, StockGroup>,
+  key: string,
+  item: Item,
+  totals: StockTotals,
+): void {
+  const group = groups.get(key);
+  if (group) {
+    addTotals(group, totals);
+  } else {
+    groups.set(key, { ...totals, firstItem: item });
+  }
+}
+
+export function summarizeStock(items: Buckets<Item>): StockSummary {
+  const inStock = { ...ZERO_TOTALS };
+  const missing = { ...ZERO_TOTALS };
+  const metalGroups = new Map<string, StockGroup>();
+  const locationGroups = new Map<string, StockGroup>();
+  const categoryGroups = new Map<string, StockGroup>();
+  const emptyFieldCounts = { grossWeightG: 0, netWeightG: 0, price: 0 };
+
+  for (const bucket of items) {
+    for (const item of listBucketRecords(bucket)) {
+      if (item.status === 'missing') {
+        addTotals(missing, computeItemTotals(item));
+      } else if (item.status === 'in_stock') {
+        const totals = computeItemTotals(item);
+        addTotals(inStock, totals);
+        addToGroup(metalGroups, `${item.karat} ${item.metalType}`, item, totals);
+        addToGroup(locationGroups, item.locationId, item, totals);
+        addToGroup(categoryGroups, getCategoryKey(item.category), item, totals);
+        emptyFieldCounts.grossWeightG += item.grossWeightG === null ? 1 : 0;
+        emptyFieldCounts.netWeightG += item.netWeightG === null ? 1 : 0;
+        emptyFieldCounts.price += item.price === null ? 1 : 0;
+      }
+    }
+  }
+
+  const groups = {
+    metal: [...metalGroups.values()],
+    location: [...locationGroups.values()],
+    category: [...categoryGroups.values()],
+  };
+  return { inStock, missing, groups, emptyFieldCounts };
+}
+
+/** Returns the gross weight of those of `items` that are in stock, in milligrams. */
+export function sumInStockWeightMg(items: readonly Item[]): number {
+  let weightMg = 0;
+  for (const item of items) {
+    if (item.status === 'in_stock') {
+      weightMg += toThousandths(item.grossWeightG) * item.quantity;
+    }
+  }
+  return weightMg;
+}
