@@ -16,7 +16,7 @@ function listDifferingRecords<T extends { id: string }>(
   });
 }
 
-function findInsertionIndex(sortedKeys: string[], key: string): number {
+export function findInsertionIndex(sortedKeys: string[], key: string): number {
   let low = 0;
   let high = sortedKeys.length;
   while (low < high) {

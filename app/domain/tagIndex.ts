@@ -1,7 +1,8 @@
 /** Looks up items and audit lines by normalised tag. */
 import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
+import { findInsertionIndex } from './sortedRecords';
 
-interface TaggedRecord {
+export interface TaggedRecord {
   id: string;
   rfidTagId: string | null;
   barcodeId: string | null;
@@ -25,6 +26,15 @@ const getIdsByTag = memoizeByBucket((bucket: Bucket<TaggedRecord>) => {
   return idsByTag;
 });
 
+const getSortedTags = memoizeByBucket((bucket: Bucket<TaggedRecord>) =>
+  [...getIdsByTag(bucket).keys()].sort(),
+);
+
+/** Builds the indexes now, which the first lookup would otherwise have to do. */
+export function buildTagIndex(buckets: Buckets<TaggedRecord>): void {
+  buckets.forEach(getSortedTags);
+}
+
 export function findRecordByTag<T extends TaggedRecord>(
   buckets: Buckets<T>,
   tag: string,
@@ -40,7 +50,9 @@ export function findRecordByTag<T extends TaggedRecord>(
 
 /** Whether a longer tag begins with `text`. */
 export function isTagPrefix(buckets: Buckets<TaggedRecord>, text: string): boolean {
-  return buckets.some(bucket =>
-    [...getIdsByTag(bucket).keys()].some(tag => tag !== text && tag.startsWith(text)),
-  );
+  const smallestLongerText = `${text}\0`;
+  return buckets.some(bucket => {
+    const tags = getSortedTags(bucket);
+    return tags[findInsertionIndex(tags, smallestLongerText)]?.startsWith(text);
+  });
 }
