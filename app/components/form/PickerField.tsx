@@ -17,6 +17,8 @@ import type { FormFieldProps } from './TextField';
 export interface PickerOption {
   value: string;
   label: string;
+  /** Makes the option an action: it runs this and does not become the value. */
+  onSelect?: () => void;
 }
 
 interface PickerFieldProps<Values extends FieldValues, Output> extends FormFieldProps<
@@ -47,6 +49,16 @@ export function PickerField<Values extends FieldValues, Output>({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useImperativeHandle(registerControl, () => ({ focus: () => revealView(frameRef.current) }));
 
+  function selectValue(selectedValue: string): void {
+    const onSelect = options.find(option => option.value === selectedValue)?.onSelect;
+    if (onSelect) {
+      setIsSheetOpen(false);
+      onSelect();
+    } else {
+      onChange(selectedValue);
+    }
+  }
+
   const selectedLabel = options.find(option => option.value === value)?.label;
   const summary = (
     <View aria-hidden style={styles.summary}>
@@ -62,7 +74,7 @@ export function PickerField<Values extends FieldValues, Output>({
       accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
-      onValueChange={selectedValue => onChange(selectedValue)}
+      onValueChange={selectValue}
       itemStyle={{ color: colors.text, fontFamily: FONTS.regular }}
       style={Platform.OS !== 'ios' && styles.transparentOverlay}
     >

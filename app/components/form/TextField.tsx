@@ -18,12 +18,12 @@ export interface FormFieldProps<Values extends FieldValues, Output> {
 }
 
 export interface TextFieldProps<Values extends FieldValues, Output>
-  extends
-    FormFieldProps<Values, Output>,
-    Omit<TextInputProps, 'ref' | 'value' | 'onChangeText' | 'onFocus' | 'onBlur'> {
+  extends FormFieldProps<Values, Output>, Omit<TextInputProps, 'ref' | 'onFocus'> {
   accessory?: ReactNode;
   /** Shown below the error, if there is one. */
   footer?: ReactNode;
+  /** Replaces the plain error, for one that holds a link. */
+  renderError?: (message: string) => ReactNode;
 }
 
 /** A labelled text input of a react-hook-form form, with its error below it. */
@@ -33,6 +33,8 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   accessory,
   footer,
+  renderError = message => <FieldError>{message}</FieldError>,
+  onBlur: onInputBlur,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -56,7 +58,7 @@ export function TextField<Values extends FieldValues, Output>({
       footer={
         (errorMessage || footer) && (
           <>
-            {errorMessage ? <FieldError>{errorMessage}</FieldError> : null}
+            {errorMessage ? renderError(errorMessage) : null}
             {footer}
           </>
         )
@@ -70,9 +72,10 @@ export function TextField<Values extends FieldValues, Output>({
           value={value}
           onChangeText={onChange}
           onFocus={() => revealView(frameRef.current)}
-          onBlur={() => {
+          onBlur={event => {
             revealView(null);
             onBlur();
+            onInputBlur?.(event);
           }}
           style={styles.input}
           {...inputProps}
