@@ -1,7 +1,7 @@
 /** Item rules that span fields or items. `test-vectors/item-rules.json` keeps them equal to the server's. */
 import type { Item } from '@app/api/generated';
 
-import { type Buckets, listRecords } from './buckets';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
 import { isGold } from './metals';
 import type { NewItem } from './mutations';
 import { findRecordByTag } from './tagIndex';
@@ -36,6 +36,12 @@ export function findRuleViolations(item: Pick<Item, RuleFields>): RuleViolation[
   return violations;
 }
 
+const getItemsByCode = memoizeByBucket((bucket: Bucket<Item>) => {
+  const createIndex = (field: 'productCode' | 'productNo') =>
+    new Map(listBucketRecords(bucket).map(item => [item[field].toLowerCase(), item]));
+  return { productCode: createIndex('productCode'), productNo: createIndex('productNo') };
+});
+
 export function findDuplicates(
   items: Buckets<Item>,
   item: Pick<Item, IdentifierFields>,
@@ -43,7 +49,7 @@ export function findDuplicates(
   const findByTag = (tag: string | null) => (tag ? findRecordByTag(items, tag) : undefined);
   const findByCode = (field: 'productCode' | 'productNo') => {
     const code = item[field].toLowerCase();
-    return listRecords(items).find(other => other[field].toLowerCase() === code);
+    return items.map(bucket => getItemsByCode(bucket)[field].get(code)).find(Boolean);
   };
   const matches = [
     ['rfidTagId', 'Tag', findByTag(item.rfidTagId)],

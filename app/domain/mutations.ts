@@ -41,7 +41,11 @@ export interface RejectedMutation {
 }
 
 /** Returns an update of the fields in which `values` differ from `item`, as the user saw it. */
-export function createItemUpdate(item: Item, values: ItemChanges, reason?: string): MutationDraft {
+export function createItemUpdate(
+  item: NewItem,
+  values: ItemChanges,
+  reason?: string,
+): MutationDraft {
   const fields = (Object.keys(values) as (keyof ItemChanges)[]).filter(
     field => values[field] !== item[field],
   );
