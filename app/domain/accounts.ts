@@ -15,3 +15,20 @@ export const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+
+export const resetCodeSchema = z
+  .string()
+  .transform(code => code.replace(/\s/g, ''))
+  .refine(code => /^\d{6}$/.test(code), 'The code has 6 digits');
+
+/** Turns ` Stock.example.com/ ` into `https://stock.example.com`. */
+export const serverUrlSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the address')
+  .transform(text => (text.includes('://') ? text : `https://${text}`))
+  // The address is part of the key of stored data, so its spellings must not differ.
+  .transform(url =>
+    url.replace(/^\w+:\/\/[^/]+/, origin => origin.toLowerCase()).replace(/\/+$/, ''),
+  )
+  .refine(url => /^https?:\/\/[^\s/?#]+[^\s?#]*$/.test(url), 'This is not a web address');

@@ -23,7 +23,7 @@ export function deriveLocationId(
   name: string,
   locations: readonly Location[],
 ): string {
-  const id = uuidv5(name.toLowerCase(), storeId);
+  const id = uuidv5(name.trim().toLowerCase(), storeId);
   // A renamed location keeps the id of its first name.
   return locations.some(location => location.id === id) ? uuidv4() : id;
 }

@@ -1,6 +1,13 @@
 import { ScreenBannerContext } from '@app/components/screen/Screen';
+import { LocationsScreen } from '@app/features/locations/screens/LocationsScreen';
+import { AccountScreen } from '@app/features/settings/screens/AccountScreen';
+import { ChangePasswordScreen } from '@app/features/settings/screens/ChangePasswordScreen';
+import { MembersScreen } from '@app/features/stores/screens/MembersScreen';
+import { PickListsScreen } from '@app/features/stores/screens/PickListsScreen';
+import { StoreDetailsScreen } from '@app/features/stores/screens/StoreDetailsScreen';
 import { SyncBanner } from '@app/features/sync/components/SyncBanner';
 import { FirstDownloadScreen } from '@app/features/sync/screens/FirstDownloadScreen';
+import { SyncScreen } from '@app/features/sync/screens/SyncScreen';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectIsDownloaded } from '@app/redux/selectors';
 
@@ -17,8 +24,16 @@ export function StoreNavigator() {
     <ScreenBannerContext value={BANNER}>
       <AppStack>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Locations" component={LocationsScreen} />
+        <Stack.Screen name="PickLists" component={PickListsScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
 
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>{null}</Stack.Group>
+        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="StoreDetails" component={StoreDetailsScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        </Stack.Group>
       </AppStack>
     </ScreenBannerContext>
   );

@@ -15,6 +15,8 @@ export type StackRoutes = {
   // Before the user is in a store
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   StoreSetup: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -29,6 +31,8 @@ export type StackRoutes = {
     | { mode: 'create'; prefilledTag?: { field: TagField; tag: string } }
     | { mode: 'edit' | 'duplicate'; itemId: string }
     | { mode: 'fix'; rejectedMutationId: string };
+  AdjustQuantity: { itemId: string };
+  ItemPhoto: { itemId: string };
 
   // Scanning
   AuditScan: { auditId: string };
@@ -45,7 +49,13 @@ export type StackRoutes = {
   Labels: { itemId?: string };
 
   // Settings
+  StoreDetails: undefined;
+  Members: undefined;
+  Locations: undefined;
+  PickLists: undefined;
   Sync: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

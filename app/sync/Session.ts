@@ -1,7 +1,14 @@
 import { v5 as uuidv5 } from 'uuid';
 
 import { type ApiClient, createApiClient } from '@app/api/client';
-import { type Authentication, refreshToken, type User } from '@app/api/generated';
+import {
+  type Authentication,
+  changePassword,
+  deleteAccount,
+  type PasswordChange,
+  refreshToken,
+  type User,
+} from '@app/api/generated';
 import type { Device } from '@app/device/types';
 import { openPersistentStore } from '@app/redux/store';
 
@@ -20,13 +27,15 @@ export type SessionState =
   | { phase: 'opening' }
   | { phase: 'storageFailed' }
   | { phase: 'signedOut'; wasTokenRefused: boolean }
-  | { phase: 'withoutStore'; user: User; wasMember: boolean }
+  | { phase: 'withoutStore'; wasMember: boolean }
   | { phase: 'inStore'; workspace: Workspace };
 
 /** One sign-in. Its client keeps its own token, so a late request never carries another user's. */
 interface Account {
   credentials: Credentials;
   client: ApiClient;
+  /** True while this phone's own request revokes its token, when a 401 is expected. */
+  isRevokingToken: boolean;
 }
 
 /** Who is signed in, on which server, and the workspace of that user's store. */
@@ -47,6 +56,10 @@ export class Session {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  getUser(): User | undefined {
+    return this.account?.credentials.user;
+  }
 
   /** Returns the signed-in user's client, or an anonymous one. */
   getClient(): ApiClient {
@@ -83,8 +96,21 @@ export class Session {
     await this.restoreSession();
   }
 
-  replaceToken(token: string): Promise<void> {
-    return this.updateCredentials(() => ({ token, tokenReceivedAt: Date.now() }));
+  changePassword(body: PasswordChange): Promise<void> {
+    return this.revokeToken(async client => {
+      const { data } = await changePassword({ client, body });
+      await this.replaceToken(data.token);
+    });
+  }
+
+  /** Sends what is queued first, since nobody can send it afterwards. */
+  async deleteAccount(password: string): Promise<void> {
+    await this.getWorkspace()?.syncNow();
+    await this.revokeToken(async client => {
+      await deleteAccount({ client, body: { password } });
+      await this.leaveStore();
+      await this.signOut();
+    });
   }
 
   /** Queued changes stay on the phone, and are sent when the same user signs in again. */
@@ -105,7 +131,7 @@ export class Session {
     await this.changeState(async workspace => {
       await workspace?.eraseAllData();
       await this.updateCredentials(() => ({ user }));
-      return { phase: 'withoutStore', user, wasMember: true };
+      return { phase: 'withoutStore', wasMember: true };
     });
   }
 
@@ -141,9 +167,13 @@ export class Session {
     const client = createApiClient({
       serverUrl: this.serverUrl,
       getToken: () => account.credentials.token,
-      onUnauthorized: () => account === this.account && this.signOut({ wasTokenRefused: true }),
+      onUnauthorized: () => {
+        if (account === this.account && !account.isRevokingToken) {
+          this.signOut({ wasTokenRefused: true });
+        }
+      },
     });
-    const account: Account = { credentials, client };
+    const account: Account = { credentials, client, isRevokingToken: false };
     return account;
   }
 
@@ -157,11 +187,23 @@ export class Session {
     }
   }
 
+  private replaceToken(token: string): Promise<void> {
+    return this.updateCredentials(() => ({ token, tokenReceivedAt: Date.now() }));
+  }
+
+  private async revokeToken(sendRequest: (client: ApiClient) => Promise<void>): Promise<void> {
+    const { account } = this;
+    if (account) {
+      account.isRevokingToken = true;
+      await sendRequest(account.client).finally(() => (account.isRevokingToken = false));
+    }
+  }
+
   private async openAccount(account: Account): Promise<SessionState> {
     const { device, serverUrl } = this;
     const { user } = account.credentials;
     if (!user.storeId) {
-      return { phase: 'withoutStore', user, wasMember: false };
+      return { phase: 'withoutStore', wasMember: false };
     }
 
     const storageKey = uuidv5(`${serverUrl}/stores/${user.storeId}/members/${user.id}`, uuidv5.URL);

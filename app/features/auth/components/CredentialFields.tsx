@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@app/components/form/TextField';
 import { IconButton } from '@app/components/IconButton';
+import { MIN_PASSWORD_LENGTH } from '@app/domain/accounts';
 
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<TextFieldProps<Values, Output>, 'label'>,
@@ -39,6 +40,18 @@ export function PasswordField<Values extends FieldValues, Output>(
           onPress={() => setIsVisible(!isVisible)}
         />
       }
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return (
+    <PasswordField
+      placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      autoComplete="new-password"
       {...props}
     />
   );

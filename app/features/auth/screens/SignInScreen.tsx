@@ -1,27 +1,32 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { logIn } from '@app/api/generated';
+import { Banner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { ButtonStack } from '@app/components/ButtonStack';
 import { FormErrorBanner } from '@app/components/form/FormErrorBanner';
 import { useFormSubmission } from '@app/components/form/useFormSubmission';
 import { Group } from '@app/components/Group';
+import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/screen/Screen';
 import { Text } from '@app/components/Text';
 import { TextButton } from '@app/components/TextButton';
 import { currentPasswordSchema, emailSchema } from '@app/domain/accounts';
-import type { ScreenProps } from '@app/navigation/routes';
-import { useSession } from '@app/sync/hooks';
+import { useSession, useSessionState } from '@app/sync/hooks';
 
 import { BrandHeading } from '../components/BrandHeading';
 import { EmailField, PasswordField } from '../components/CredentialFields';
+import { ServerAddressDialog } from '../components/ServerAddressDialog';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+function SignInForm() {
+  const navigation = useNavigation();
   const session = useSession();
   const form = useForm({
     resolver: zodResolver(signInSchema),
@@ -33,8 +38,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
 
   return (
-    <Screen>
-      <BrandHeading title="Vitrine" message="Every piece, accounted for." />
+    <>
       <FormErrorBanner control={form.control} />
       <Group>
         <EmailField
@@ -52,6 +56,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       </Group>
       <ButtonStack>
         <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
+        <Button
+          label="Forgot password?"
+          variant="plain"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
       </ButtonStack>
       <View style={styles.signUpPrompt}>
         <Text color="secondaryText">New here?</Text>
@@ -61,6 +70,45 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress={() => navigation.navigate('SignUp')}
         />
       </View>
+    </>
+  );
+}
+
+export function SignInScreen() {
+  const { serverUrl } = useSession();
+  const state = useSessionState();
+  const [isEditingServer, setIsEditingServer] = useState(false);
+  const editServer = () => setIsEditingServer(true);
+
+  return (
+    <Screen
+      actions={
+        serverUrl !== '' && (
+          <IconButton
+            icon="server-network-outline"
+            label="Change server"
+            color="secondaryText"
+            onPress={editServer}
+          />
+        )
+      }
+    >
+      <BrandHeading title="Vitrine" message="Every piece, accounted for." />
+      {state.phase === 'signedOut' && state.wasTokenRefused && (
+        <Banner
+          icon="lock-outline"
+          tone="info"
+          message="Please sign in again. Changes that were waiting to sync are safe."
+        />
+      )}
+      {serverUrl ? (
+        <SignInForm />
+      ) : (
+        <ButtonStack>
+          <Button label="Connect to your server" onPress={editServer} />
+        </ButtonStack>
+      )}
+      {isEditingServer && <ServerAddressDialog onClose={() => setIsEditingServer(false)} />}
     </Screen>
   );
 }

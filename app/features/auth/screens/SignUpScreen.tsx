@@ -9,11 +9,11 @@ import { FormErrorBanner } from '@app/components/form/FormErrorBanner';
 import { useFormSubmission } from '@app/components/form/useFormSubmission';
 import { Group } from '@app/components/Group';
 import { Screen } from '@app/components/screen/Screen';
-import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '@app/domain/accounts';
+import { emailSchema, newPasswordSchema } from '@app/domain/accounts';
 import { useSession } from '@app/sync/hooks';
 
 import { BrandHeading } from '../components/BrandHeading';
-import { EmailField, PasswordField } from '../components/CredentialFields';
+import { EmailField, NewPasswordField } from '../components/CredentialFields';
 
 const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
@@ -38,12 +38,10 @@ export function SignUpScreen() {
           name="email"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label="Password"
-          placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-          autoComplete="new-password"
           onSubmitEditing={submitForm}
         />
       </Group>

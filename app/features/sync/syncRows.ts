@@ -1,0 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RejectedMutation } from '@app/domain/mutations';
+import type { QueuedPhoto } from '@app/redux/photoQueueSlice';
+import { selectStoreData } from '@app/redux/selectors';
+import type { RootState } from '@app/redux/store';
+
+import {
+  type ChangeDescription,
+  describeMutation,
+  describePhoto,
+  groupByAudit,
+} from './changeDescriptions';
+
+export type RefusedChange = { description: ChangeDescription; message: string } & (
+  | { type: 'refusedMutations'; rejections: [RejectedMutation, ...RejectedMutation[]] }
+  | { type: 'refusedPhoto'; photo: QueuedPhoto }
+);
+type Change = { key: string } & (
+  RefusedChange | { type: 'waiting'; description: ChangeDescription }
+);
+
+export type SyncRow =
+  { type: 'label'; key: string } | (Change & { isFirst: boolean; isLast: boolean });
+
+function createSection(label: string, changes: Change[]): SyncRow[] {
+  const rows = changes.map((change, index) => ({
+    ...change,
+    isFirst: index === 0,
+    isLast: index === changes.length - 1,
+  }));
+  return rows.length > 0 ? [{ type: 'label', key: label }, ...rows] : [];
+}
+
+/** The refused changes and then the waiting ones, each under its label. */
+export const selectSyncRows = createSelector(
+  [selectStoreData, (state: RootState) => state.replica],
+  (data, { mutationQueue, rejectedMutations, photoQueue }): SyncRow[] => {
+    const refused = groupByAudit(rejectedMutations, ({ mutation }) => mutation).map(
+      (rejections): Change => {
+        const { mutation, message } = rejections[0];
+        const description = describeMutation(data, mutation, rejections.length);
+        return { type: 'refusedMutations', key: mutation.id, description, message, rejections };
+      },
+    );
+    const waiting = groupByAudit(mutationQueue, mutation => mutation).map((mutations): Change => {
+      const description = describeMutation(data, mutations[0], mutations.length);
+      return { type: 'waiting', key: mutations[0].id, description };
+    });
+
+    for (const photo of photoQueue) {
+      const change = { key: photo.id, description: describePhoto(data, photo) };
+      if (photo.rejectionMessage) {
+        refused.push({ ...change, type: 'refusedPhoto', message: photo.rejectionMessage, photo });
+      } else {
+        waiting.push({ ...change, type: 'waiting' });
+      }
+    }
+    return [...createSection('Refused', refused), ...createSection('Waiting', waiting)];
+  },
+);
