@@ -17,7 +17,7 @@ const STOCK_CHANGE_NOTES: Record<NonNullable<AuditLine['stockChange']>, string> 
 };
 
 /** Returns the location that the line's last located scan was counted in. */
-function getCountedLocationId(line: AuditLine): string | null {
+export function getCountedLocationId(line: AuditLine): string | null {
   const scan = line.entries.findLast(entry => !entry.isLate && entry.locationId !== null);
   return line.countedQty > 0 && scan ? scan.locationId : null;
 }
@@ -38,7 +38,7 @@ export function getLineTitle(line: AuditLine): string {
 }
 
 /** Returns the entries that make up `countedQty`: a typed count replaces those before it. */
-function listEffectiveEntries(line: AuditLine): LineEntry[] {
+export function listEffectiveEntries(line: AuditLine): LineEntry[] {
   const entries = line.entries.filter(entry => !entry.isLate);
   const lastCountIndex = entries.findLastIndex(entry => entry.kind === 'count');
   return entries.slice(Math.max(0, lastCountIndex)).filter(entry => entry.quantity !== 0);
