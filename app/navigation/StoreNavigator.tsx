@@ -1,5 +1,8 @@
 import { ScreenBannerContext } from '@app/components/screen/Screen';
 import { LocationsScreen } from '@app/features/locations/screens/LocationsScreen';
+import { AttachTagScreen } from '@app/features/scan/screens/AttachTagScreen';
+import { AuditScanScreen } from '@app/features/scan/screens/AuditScanScreen';
+import { MoveByScanScreen } from '@app/features/scan/screens/MoveByScanScreen';
 import { AccountScreen } from '@app/features/settings/screens/AccountScreen';
 import { ChangePasswordScreen } from '@app/features/settings/screens/ChangePasswordScreen';
 import { MembersScreen } from '@app/features/stores/screens/MembersScreen';
@@ -31,6 +34,9 @@ export function StoreNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
 
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="AttachTag" component={AttachTagScreen} />
+          <Stack.Screen name="AuditScan" component={AuditScanScreen} />
+          <Stack.Screen name="MoveByScan" component={MoveByScanScreen} />
           <Stack.Screen name="StoreDetails" component={StoreDetailsScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         </Stack.Group>

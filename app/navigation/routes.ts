@@ -37,6 +37,7 @@ export type StackRoutes = {
   // Scanning
   AuditScan: { auditId: string };
   MoveByScan: undefined;
+  AttachTag: { field: TagField; tag: string };
 
   // Audits
   AuditSession: { auditId: string };

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Item } from '@app/api/generated';
 import { isGold } from '@app/domain/metals';
@@ -19,10 +19,11 @@ interface ItemThumbnailProps {
   /** An item, or an audit line, whose id is its item's. */
   item: Pick<Item, 'id' | 'name' | 'category' | 'metalType' | 'colour'>;
   size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The item's photo, or its category's icon on its metal's colour. */
-export function ItemThumbnail({ item, size = 52 }: ItemThumbnailProps) {
+export function ItemThumbnail({ item, size = 52, style }: ItemThumbnailProps) {
   const uri = usePhotoUri(item.id, 'thumbnail');
   const tone = getMetalTone(item);
   const backgroundColor = useColors().soft[tone];
@@ -31,7 +32,7 @@ export function ItemThumbnail({ item, size = 52 }: ItemThumbnailProps) {
   return (
     <View
       aria-hidden
-      style={[styles.thumbnail, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[styles.thumbnail, { width: size, height: size, borderRadius, backgroundColor }, style]}
     >
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
