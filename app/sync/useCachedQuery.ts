@@ -14,6 +14,8 @@ interface CachedQueryOptions<T> {
   /** The data is fetched again when this changes. */
   version?: string;
   isEnabled?: boolean;
+  /** For this long, another screen reuses the data instead of fetching it again. */
+  staleTimeMs?: number;
   fetchData: (client: ApiClient) => Promise<T>;
 }
 
@@ -23,6 +25,7 @@ export function useCachedQuery<T extends object>({
   id,
   version,
   isEnabled = true,
+  staleTimeMs = 0,
   fetchData,
 }: CachedQueryOptions<T>): UseQueryResult<T> {
   const { client, responseCache } = useWorkspace();
@@ -49,6 +52,7 @@ export function useCachedQuery<T extends object>({
     queryKey: [kind, id, version, isOffline],
     queryFn: fetchOrReadCache,
     enabled: isEnabled,
+    staleTime: staleTimeMs,
     placeholderData: (data, query) => (query?.queryKey[1] === id ? data : undefined),
   });
 }
