@@ -1,4 +1,10 @@
 import { ScreenBannerContext } from '@app/components/screen/Screen';
+import { ActivityScreen } from '@app/features/activity/screens/ActivityScreen';
+import { ApplyCorrectionsScreen } from '@app/features/audits/screens/ApplyCorrectionsScreen';
+import { AuditLinesScreen } from '@app/features/audits/screens/AuditLinesScreen';
+import { AuditReportScreen } from '@app/features/audits/screens/AuditReportScreen';
+import { AuditSessionScreen } from '@app/features/audits/screens/AuditSessionScreen';
+import { NewAuditScreen } from '@app/features/audits/screens/NewAuditScreen';
 import { LocationsScreen } from '@app/features/locations/screens/LocationsScreen';
 import { AttachTagScreen } from '@app/features/scan/screens/AttachTagScreen';
 import { AuditScanScreen } from '@app/features/scan/screens/AuditScanScreen';
@@ -8,6 +14,7 @@ import { ChangePasswordScreen } from '@app/features/settings/screens/ChangePassw
 import { MembersScreen } from '@app/features/stores/screens/MembersScreen';
 import { PickListsScreen } from '@app/features/stores/screens/PickListsScreen';
 import { StoreDetailsScreen } from '@app/features/stores/screens/StoreDetailsScreen';
+import { SummaryScreen } from '@app/features/summary/screens/SummaryScreen';
 import { SyncBanner } from '@app/features/sync/components/SyncBanner';
 import { FirstDownloadScreen } from '@app/features/sync/screens/FirstDownloadScreen';
 import { SyncScreen } from '@app/features/sync/screens/SyncScreen';
@@ -27,6 +34,11 @@ export function StoreNavigator() {
     <ScreenBannerContext value={BANNER}>
       <AppStack>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="AuditSession" component={AuditSessionScreen} />
+        <Stack.Screen name="AuditReport" component={AuditReportScreen} />
+        <Stack.Screen name="AuditLines" component={AuditLinesScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Locations" component={LocationsScreen} />
@@ -34,6 +46,8 @@ export function StoreNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
 
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="NewAudit" component={NewAuditScreen} />
+          <Stack.Screen name="ApplyCorrections" component={ApplyCorrectionsScreen} />
           <Stack.Screen name="AttachTag" component={AttachTagScreen} />
           <Stack.Screen name="AuditScan" component={AuditScanScreen} />
           <Stack.Screen name="MoveByScan" component={MoveByScanScreen} />

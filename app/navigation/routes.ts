@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { TagField } from '@app/domain/tags';
+import type { LineFilter } from '@app/features/audits/lineLists';
 
 export type TabRoutes = {
   Stock: undefined;
@@ -40,8 +41,11 @@ export type StackRoutes = {
   AttachTag: { field: TagField; tag: string };
 
   // Audits
+  NewAudit: undefined;
   AuditSession: { auditId: string };
   AuditReport: { auditId: string };
+  AuditLines: { auditId: string; filter: LineFilter; locationId?: string | null };
+  ApplyCorrections: { auditId: string };
 
   // Spreadsheets and labels
   Import: undefined;
