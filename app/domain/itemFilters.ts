@@ -26,6 +26,8 @@ export const FILTER_FIELDS: readonly FilterField[] = [
   'category',
 ];
 
+export const AMOUNT_FIELDS: readonly AmountField[] = ['grossWeightG', 'netWeightG', 'price'];
+
 /** Categories are typed freely, so `Ring` and `ring` are one. */
 export const getCategoryKey = memoizeByText(category => category.toLowerCase());
 

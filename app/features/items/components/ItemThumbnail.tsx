@@ -32,7 +32,11 @@ export function ItemThumbnail({ item, size = 52, style }: ItemThumbnailProps) {
   return (
     <View
       aria-hidden
-      style={[styles.thumbnail, { width: size, height: size, borderRadius, backgroundColor }, style]}
+      style={[
+        styles.thumbnail,
+        { width: size, height: size, borderRadius, backgroundColor },
+        style,
+      ]}
     >
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />

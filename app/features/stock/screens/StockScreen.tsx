@@ -1,44 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-
-import { GroupCell, GroupLabel } from '@app/components/Group';
 import { Screen } from '@app/components/screen/Screen';
-import { formatCount } from '@app/domain/format';
-import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useAppSelector } from '@app/redux/hooks';
+import { selectItemCount } from '@app/redux/selectors';
 
-import { AddItemButton } from '../components/AddItemButton';
 import { EmptyStock } from '../components/EmptyStock';
-import { selectListedItems } from '../selectors';
+import { MoreButton } from '../components/MoreButton';
+import { QueryChips } from '../components/QueryChips';
+import { StockActions } from '../components/StockActions';
+import { StockList } from '../components/StockList';
+import { StockSearchBar } from '../components/StockSearchBar';
 
 export function StockScreen() {
-  const navigation = useNavigation();
-  const items = useAppSelector(selectListedItems);
+  const hasItems = useAppSelector(state => selectItemCount(state) > 0);
 
-  if (items.length === 0) {
+  if (!hasItems) {
     return (
-      <Screen title="Stock" hasLargeTitle>
+      <Screen title="Stock" hasLargeTitle actions={<MoreButton />}>
         <EmptyStock />
       </Screen>
     );
   }
   return (
-    <Screen title="Stock" hasLargeTitle isScrollable={false}>
-      <GroupLabel label={formatCount(items.length, 'item')} />
-      <FlashList
-        data={items}
-        keyExtractor={item => item.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <GroupCell isFirst={index === 0} isLast={index === items.length - 1}>
-            <ItemRow
-              item={item}
-              onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-            />
-          </GroupCell>
-        )}
-      />
-      <AddItemButton />
+    <Screen title="Stock" hasLargeTitle actions={<StockActions />} isScrollable={false}>
+      <StockSearchBar />
+      <QueryChips />
+      <StockList />
     </Screen>
   );
 }

@@ -1,0 +1,19 @@
+import dayjs from 'dayjs';
+
+import type { ItemEvent } from '@app/api/generated';
+
+export interface ActivityEntry {
+  event: ItemEvent;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+/** Lists `events` newest first, and marks where each day of the phone's time zone begins and ends. */
+export function listActivityEntries(events: readonly ItemEvent[]): ActivityEntry[] {
+  const days = events.map(event => dayjs(event.at).format('YYYY-MM-DD'));
+  return events.map((event, index) => ({
+    event,
+    isFirstOfDay: days[index] !== days[index - 1],
+    isLastOfDay: days[index] !== days[index + 1],
+  }));
+}

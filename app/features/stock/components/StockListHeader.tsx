@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '@app/api/generated';
+import { Text } from '@app/components/Text';
+import { fromThousandths } from '@app/domain/decimals';
+import { formatCount, formatWeight } from '@app/domain/format';
+import { sumInStockWeightMg } from '@app/domain/stockSummary';
+import { SCREEN_MARGIN } from '@app/theme/metrics';
+
+import { SortButton } from './SortButton';
+
+/** The count and the weight of the listed items, and their order. */
+export function StockListHeader({ items }: { items: readonly Item[] }) {
+  const weightMg = useMemo(() => sumInStockWeightMg(items), [items]);
+
+  return (
+    <View style={styles.header}>
+      <View accessible aria-live="polite" style={styles.totals}>
+        <Text variant="detailMedium" isTabular>
+          {formatCount(items.length, 'item')}
+        </Text>
+        {weightMg > 0 && (
+          <Text variant="detail" color="secondaryText" isTabular>
+            {formatWeight(fromThousandths(weightMg))} in stock
+          </Text>
+        )}
+      </View>
+      <SortButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    marginHorizontal: SCREEN_MARGIN + 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  totals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingVertical: 4 },
+});
