@@ -26,7 +26,7 @@ export const SHEET_AREA_HEIGHT = '42%';
 
 interface ScannerProps {
   title: string;
-  hint: string;
+  hint?: string;
   onScan: (scan: Scan) => void;
   /** A button at the start of the header. */
   leading?: ReactNode;
@@ -44,7 +44,7 @@ interface ScannerProps {
 /** A full-screen surface that takes tags from the camera, from a reader and by hand. */
 export function Scanner({
   title,
-  hint,
+  hint = 'Point at a barcode, or use your reader',
   onScan,
   leading,
   accessory,
