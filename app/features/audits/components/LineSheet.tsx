@@ -20,8 +20,8 @@ import { selectItem, selectItems } from '@app/redux/selectors';
 
 import type { RecordEntry } from '../hooks/useManualCounting';
 import { createCount, createUndo, REMOVAL, typedQuantitySchema } from '../manualEntries';
-import { LineRow } from './LineRow';
 import { CountBadge } from './CountBadge';
+import { LineRow } from './LineRow';
 
 interface LineSheetProps {
   line: AuditLine;

@@ -19,8 +19,8 @@ import {
   sortLines,
 } from '../lineLists';
 import { GroupedList } from './GroupedList';
-import { LineSheet } from './LineSheet';
 import { NoMatchState } from './LineSearch';
+import { LineSheet } from './LineSheet';
 import { SessionLineRow } from './SessionLineRow';
 import { UndoBar } from './UndoBar';
 

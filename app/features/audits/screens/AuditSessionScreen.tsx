@@ -6,7 +6,6 @@ import { Button } from '@app/components/Button';
 import { EmptyState, LoadingState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/screen/Screen';
-
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectAudit, selectIsOffline } from '@app/redux/selectors';
