@@ -11,6 +11,6 @@
             android:strokeColor="@color/icon_foreground"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
-            android:strokeWidth="1.3" />
+            android:strokeWidth="1.5" />
     </group>
 </vector>
