@@ -5,6 +5,10 @@ import { AuditLinesScreen } from '@app/features/audits/screens/AuditLinesScreen'
 import { AuditReportScreen } from '@app/features/audits/screens/AuditReportScreen';
 import { AuditSessionScreen } from '@app/features/audits/screens/AuditSessionScreen';
 import { NewAuditScreen } from '@app/features/audits/screens/NewAuditScreen';
+import { AdjustQuantityScreen } from '@app/features/items/screens/AdjustQuantityScreen';
+import { ItemDetailScreen } from '@app/features/items/screens/ItemDetailScreen';
+import { ItemFormScreen } from '@app/features/items/screens/ItemFormScreen';
+import { ItemPhotoScreen } from '@app/features/items/screens/ItemPhotoScreen';
 import { LocationsScreen } from '@app/features/locations/screens/LocationsScreen';
 import { AttachTagScreen } from '@app/features/scan/screens/AttachTagScreen';
 import { AuditScanScreen } from '@app/features/scan/screens/AuditScanScreen';
@@ -34,6 +38,7 @@ export function StoreNavigator() {
     <ScreenBannerContext value={BANNER}>
       <AppStack>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="AuditSession" component={AuditSessionScreen} />
@@ -46,6 +51,9 @@ export function StoreNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
 
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+          <Stack.Screen name="AdjustQuantity" component={AdjustQuantityScreen} />
+          <Stack.Screen name="ItemPhoto" component={ItemPhotoScreen} />
           <Stack.Screen name="NewAudit" component={NewAuditScreen} />
           <Stack.Screen name="ApplyCorrections" component={ApplyCorrectionsScreen} />
           <Stack.Screen name="AttachTag" component={AttachTagScreen} />
