@@ -52,13 +52,20 @@ export function Row({
   const colors = useColors();
   const { isBusy, handlePress } = usePressAction(onPress);
   const separator = [styles.separator, { borderTopColor: colors.separator }];
+  // `detail` stays legible, because it gives the reason why a row is disabled.
+  const dimmed = isDisabled && styles.disabled;
 
   const content = (
     <>
-      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      {leading ? <View style={[styles.leading, dimmed]}>{leading}</View> : null}
       <View style={[styles.body, separator, !action && styles.bodyWithoutAction]}>
         <View style={styles.texts}>
-          <Text variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
+          <Text
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={titleLineCount}
+            style={dimmed}
+          >
             {title}
           </Text>
           {detail ? (
@@ -86,11 +93,7 @@ export function Row({
           role="button"
           disabled={isDisabled}
           onPress={handlePress}
-          style={({ pressed }) => [
-            styles.content,
-            pressed && { backgroundColor: colors.fill },
-            isDisabled && styles.disabled,
-          ]}
+          style={({ pressed }) => [styles.content, pressed && { backgroundColor: colors.fill }]}
           {...accessibilityProps}
         >
           {content}
