@@ -1,8 +1,9 @@
 /** Renders assets/icon.svg into the iOS asset catalog. Android uses vector drawables. */
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from '../preview/server/chromium';
 
 const ASSET_CATALOG = 'ios/Vitrine/Images.xcassets';
 
@@ -15,9 +16,7 @@ const IMAGES = [
 
 async function generateIcons() {
   const svg = readFileSync('assets/icon.svg', 'utf8');
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     for (const { path, sizePx, isRounded } of IMAGES) {
       const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
