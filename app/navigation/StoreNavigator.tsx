@@ -9,12 +9,15 @@ import { AdjustQuantityScreen } from '@app/features/items/screens/AdjustQuantity
 import { ItemDetailScreen } from '@app/features/items/screens/ItemDetailScreen';
 import { ItemFormScreen } from '@app/features/items/screens/ItemFormScreen';
 import { ItemPhotoScreen } from '@app/features/items/screens/ItemPhotoScreen';
+import { LabelsScreen } from '@app/features/labels/screens/LabelsScreen';
 import { LocationsScreen } from '@app/features/locations/screens/LocationsScreen';
 import { AttachTagScreen } from '@app/features/scan/screens/AttachTagScreen';
 import { AuditScanScreen } from '@app/features/scan/screens/AuditScanScreen';
 import { MoveByScanScreen } from '@app/features/scan/screens/MoveByScanScreen';
 import { AccountScreen } from '@app/features/settings/screens/AccountScreen';
 import { ChangePasswordScreen } from '@app/features/settings/screens/ChangePasswordScreen';
+import { ExportScreen } from '@app/features/spreadsheets/screens/ExportScreen';
+import { ImportScreen } from '@app/features/spreadsheets/screens/ImportScreen';
 import { MembersScreen } from '@app/features/stores/screens/MembersScreen';
 import { PickListsScreen } from '@app/features/stores/screens/PickListsScreen';
 import { StoreDetailsScreen } from '@app/features/stores/screens/StoreDetailsScreen';
@@ -59,6 +62,9 @@ export function StoreNavigator() {
           <Stack.Screen name="AttachTag" component={AttachTagScreen} />
           <Stack.Screen name="AuditScan" component={AuditScanScreen} />
           <Stack.Screen name="MoveByScan" component={MoveByScanScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Labels" component={LabelsScreen} />
           <Stack.Screen name="StoreDetails" component={StoreDetailsScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         </Stack.Group>

@@ -50,8 +50,8 @@ export type StackRoutes = {
   // Spreadsheets and labels
   Import: undefined;
   Export: undefined;
-  /** Without `itemId`, the labels are for the stock list as it is filtered now. */
-  Labels: { itemId?: string };
+  /** For one item, for the items of an import, or else for the stock list as it is filtered now. */
+  Labels: { itemId?: string; createdSince?: string };
 
   // Settings
   StoreDetails: undefined;

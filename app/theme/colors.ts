@@ -79,3 +79,6 @@ export const BRAND_COLORS = { background: '#0B4F42', gem: '#EBCB85' };
 
 /** For what is drawn over the camera's picture, the same in light and dark. */
 export const CAMERA_COLORS = { background: '#161B19', glow: '#3A433F', text: '#FFFFFF' };
+
+/** A printed label looks the same in light and dark. */
+export const PRINT_COLORS = { paper: '#FFFFFF', ink: '#000000', edge: '#B8B8C0' };
