@@ -158,3 +158,11 @@ class UserClient:
 
     def pull_changes(self, **params):
         return get_json(self.get(f"{self.store_path}/changes", params=params))
+
+
+def sign_up_owner(client):
+    """Create an account and its store through `client`, for a server with its own database."""
+    body = {"email": f"{uuid4().hex}@example.com", "password": "correct horse"}
+    owner = UserClient(client, get_json(client.post("/auth/signup", json=body)))
+    owner.create_store()
+    return owner

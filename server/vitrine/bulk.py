@@ -42,7 +42,8 @@ def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
 def update_rows(session: Session, model: type[Base], rows: Rows) -> None:
     """Update by primary key. `rows` all have the same keys, the primary key's among them."""
     if rows:
-        records = _create_record_set(model, rows)
+        # Without LIMIT the planner assumes 100 records, and can scan the table to update one row.
+        records = select(_create_record_set(model, rows)).limit(len(rows)).subquery()
         key_columns = {column.name: column for column in inspect(model).primary_key}
         session.execute(
             update(model)

@@ -148,9 +148,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "sequence", name=op.f("pk_item_events")),
     )
     op.create_index(
-        op.f("ix_item_events_item_id_sequence"),
+        op.f("ix_item_events_item_id_store_id_sequence"),
         "item_events",
-        ["item_id", "sequence"],
+        ["item_id", "store_id", "sequence"],
         unique=False,
     )
     op.create_table(
@@ -231,9 +231,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "audit_lines",
-        sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("audit_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=True),
         sa.Column("product_code", sa.Text(), server_default="", nullable=False),
         sa.Column("name", sa.Text(), server_default="", nullable=False),
@@ -271,12 +271,12 @@ def upgrade() -> None:
             name=op.f("fk_audit_lines_audits"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("store_id", "audit_id", "id", name=op.f("pk_audit_lines")),
+        sa.PrimaryKeyConstraint("audit_id", "id", "store_id", name=op.f("pk_audit_lines")),
     )
     op.create_index(
-        op.f("ix_audit_lines_audit_id_revision"),
+        op.f("ix_audit_lines_audit_id_revision_store_id"),
         "audit_lines",
-        ["audit_id", "revision"],
+        ["audit_id", "revision", "store_id"],
         unique=False,
     )
     op.create_index(
@@ -385,9 +385,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "received_entries",
-        sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("audit_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("line_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["store_id", "audit_id"],
@@ -395,7 +395,7 @@ def upgrade() -> None:
             name=op.f("fk_received_entries_audits"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("store_id", "audit_id", "id", name=op.f("pk_received_entries")),
+        sa.PrimaryKeyConstraint("audit_id", "id", "store_id", name=op.f("pk_received_entries")),
     )
 
 
@@ -408,7 +408,7 @@ def downgrade() -> None:
     op.drop_table("items")
     op.drop_index(op.f("ix_audit_lines_rfid_tag_id_audit_id_store_id"), table_name="audit_lines")
     op.drop_index(op.f("ix_audit_lines_barcode_id_audit_id_store_id"), table_name="audit_lines")
-    op.drop_index(op.f("ix_audit_lines_audit_id_revision"), table_name="audit_lines")
+    op.drop_index(op.f("ix_audit_lines_audit_id_revision_store_id"), table_name="audit_lines")
     op.drop_table("audit_lines")
     op.drop_table("tombstones")
     op.drop_table("stored_responses")
@@ -416,7 +416,7 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index("uq_locations_name", table_name="locations")
     op.drop_table("locations")
-    op.drop_index(op.f("ix_item_events_item_id_sequence"), table_name="item_events")
+    op.drop_index(op.f("ix_item_events_item_id_store_id_sequence"), table_name="item_events")
     op.drop_table("item_events")
     op.drop_table("imports")
     op.drop_index(

@@ -19,7 +19,8 @@ TAGS_OF = """
 OLD_TAGS = TAGS_OF.format("old_items")
 NEW_TAGS = TAGS_OF.format("new_items")
 INSERT_TAGS = "INSERT INTO item_tags (tag, store_id, item_id) {};"
-DELETE_TAGS = "DELETE FROM item_tags WHERE (tag, store_id, item_id) IN ({});"
+# EXECUTE plans for each call's row count. A plan cached by a bulk write scans all of `item_tags`.
+DELETE_TAGS = "EXECUTE 'DELETE FROM item_tags WHERE (tag, store_id, item_id) IN ({})';"
 STATEMENTS = {
     "insert": INSERT_TAGS.format(NEW_TAGS),
     "update": DELETE_TAGS.format(f"{OLD_TAGS} EXCEPT {NEW_TAGS}")

@@ -11,7 +11,6 @@ from copy import copy
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
-from uuid import uuid4
 
 import httpx2
 import pytest
@@ -19,7 +18,7 @@ from sqlalchemy import text
 from websockets.sync.client import connect
 
 from dev.server.databases import create_temporary_database
-from tests.store_client import UserClient, get_error, get_json
+from tests.store_client import get_error, sign_up_owner
 from tests.sync.lock_waits import TIMEOUT_SECONDS, wait_for_blocked_sessions
 from vitrine.database import create_database_engine
 from vitrine.sync.router import HEARTBEAT_INTERVAL_SECONDS
@@ -91,10 +90,7 @@ def start_worker(database_url, tmp_path_factory):
 def writer(start_worker):
     """The owner of a store, connected to the first worker."""
     with start_worker() as worker:
-        body = {"email": f"{uuid4().hex}@example.com", "password": "correct horse"}
-        user = UserClient(worker.client, get_json(worker.client.post("/auth/signup", json=body)))
-        user.create_store()
-        yield user
+        yield sign_up_owner(worker.client)
 
 
 @pytest.fixture(scope="module")

@@ -32,6 +32,7 @@ from vitrine.database import is_any_of
 from vitrine.items.models import ItemRow
 from vitrine.items.queries import find_item_ids_by_tag
 from vitrine.locations.service import fetch_location_names
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 UNKNOWN_LINE_MESSAGE = "This piece is not part of the audit."
@@ -44,10 +45,10 @@ def _find_line_ids_by_entry_id(
     """Look up which of `entries`, and of the entries that they undo, were received before."""
     entry_ids = [entry.id for entry in entries]
     entry_ids += [entry.entry_id for entry in entries if entry.kind == "undo"]
-    statement = (
-        select(ReceivedEntryRow.id, ReceivedEntryRow.line_id)
-        .filter_by(store_id=audit.store_id, audit_id=audit.id)
-        .where(is_any_of(ReceivedEntryRow.id, entry_ids))
+    statement = select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
+        is_scoped_to(ReceivedEntryRow.store_id, audit.store_id),
+        is_scoped_to(ReceivedEntryRow.audit_id, audit.id),
+        is_any_of(ReceivedEntryRow.id, entry_ids),
     )
     return {row.id: row.line_id for row in session.execute(statement)}
 

@@ -11,6 +11,7 @@ from vitrine.audits.schemas import AuditLine, ItemSnapshot
 from vitrine.bulk import update_rows
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
+from vitrine.query_scopes import is_scoped_to
 
 LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
 
@@ -21,7 +22,10 @@ def derive_unregistered_line_id(audit_id: UUID, tag: str) -> UUID:
 
 
 def is_line_of(audit: AuditRow) -> ColumnElement[bool]:
-    return and_(AuditLineRow.store_id == audit.store_id, AuditLineRow.audit_id == audit.id)
+    return and_(
+        is_scoped_to(AuditLineRow.store_id, audit.store_id),
+        is_scoped_to(AuditLineRow.audit_id, audit.id),
+    )
 
 
 def find_lines(
@@ -51,7 +55,7 @@ def insert_item_lines(
     items = (
         select(*columns.values())
         .join_from(ItemRow, LocationRow)
-        .where(ItemRow.store_id == audit.store_id, *item_conditions)
+        .where(is_scoped_to(ItemRow.store_id, audit.store_id), *item_conditions)
     )
     session.execute(insert(AuditLineRow).from_select(list(columns), items))
 

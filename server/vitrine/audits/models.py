@@ -28,6 +28,18 @@ def create_audit_foreign_key() -> ForeignKeyConstraint:
     )
 
 
+class AuditScoped:
+    """The primary key of a table with many rows per audit.
+
+    `store_id` is last, because the planner treats it as independent of `audit_id`: it would
+    estimate a few rows for the prefix `(store_id, audit_id)`, and scan that for every lookup.
+    """
+
+    audit_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
+    store_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+
+
 class AuditRow(StoreScoped, Revisioned, Base):
     __tablename__ = "audits"
     __table_args__ = (
@@ -56,21 +68,18 @@ class AuditRow(StoreScoped, Revisioned, Base):
     unexpected_count: Mapped[int] = mapped_column(default=0)
 
 
-class AuditLineRow(Revisioned, Base):
+class AuditLineRow(AuditScoped, Revisioned, Base):
     """Has no foreign key to its item or location, because it outlives them."""
 
     __tablename__ = "audit_lines"
     __table_args__ = (
         create_audit_foreign_key(),
-        Index(None, "audit_id", "revision"),
+        Index(None, "audit_id", "revision", "store_id"),
         Index(None, "rfid_tag_id", "audit_id", "store_id"),
         Index(None, "barcode_id", "audit_id", "store_id"),
         CheckConstraint("counted_qty BETWEEN 0 AND 9999", name="counted_qty_range"),
     )
 
-    store_id: Mapped[UUID] = mapped_column(primary_key=True)
-    audit_id: Mapped[UUID] = mapped_column(primary_key=True)
-    id: Mapped[UUID] = mapped_column(primary_key=True)
     item_id: Mapped[UUID | None]
     product_code: Mapped[str] = mapped_column(server_default="")
     name: Mapped[str] = mapped_column(server_default="")
@@ -97,13 +106,10 @@ class AuditLineRow(Revisioned, Base):
     entries: Mapped[list[Any]] = mapped_column(JSON, server_default="[]")
 
 
-class ReceivedEntryRow(Base):
+class ReceivedEntryRow(AuditScoped, Base):
     """The id of every entry received, undone ones too, so that a retried batch counts once."""
 
     __tablename__ = "received_entries"
     __table_args__ = (create_audit_foreign_key(),)
 
-    store_id: Mapped[UUID] = mapped_column(primary_key=True)
-    audit_id: Mapped[UUID] = mapped_column(primary_key=True)
-    id: Mapped[UUID] = mapped_column(primary_key=True)
     line_id: Mapped[UUID]

@@ -14,6 +14,7 @@ from vitrine.items.models import ItemEventRow
 from vitrine.items.queries import find_items_by_id
 from vitrine.items.schemas import ItemEvent
 from vitrine.locations.service import fetch_location_names
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 IS_DISCREPANT_LINE = and_(
@@ -40,7 +41,7 @@ def _find_events_since_start(
     statement = (
         select(ItemEventRow)
         .where(
-            ItemEventRow.store_id == audit.store_id,
+            is_scoped_to(ItemEventRow.store_id, audit.store_id),
             is_any_of(ItemEventRow.item_id, item_ids),
             ItemEventRow.sequence > audit.start_event_sequence,
             ItemEventRow.type.in_(["qty", "move", "status"]),
@@ -60,7 +61,7 @@ def _find_item_ids_counted_later(
         AuditRow.store_id == audit.store_id, AuditRow.started_at > audit.started_at
     )
     statement = select(AuditLineRow.id).where(
-        AuditLineRow.store_id == audit.store_id,
+        is_scoped_to(AuditLineRow.store_id, audit.store_id),
         AuditLineRow.audit_id.in_(later_audit_ids),
         is_any_of(AuditLineRow.id, item_ids),
         func.json_array_length(AuditLineRow.entries) > 0,

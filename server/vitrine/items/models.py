@@ -91,7 +91,7 @@ class ItemEventRow(StoreScoped, Base):
     """One history entry. It outlives the item and the account, so it copies their names."""
 
     __tablename__ = "item_events"
-    __table_args__ = (Index(None, "item_id", "sequence"),)
+    __table_args__ = (Index(None, "item_id", "store_id", "sequence"),)
 
     # The order in which changes reached the server; `at` is when the user made them.
     sequence: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

@@ -9,13 +9,16 @@ from vitrine.database import is_any_of
 from vitrine.errors import NotFoundError
 from vitrine.items.models import ItemRow, ItemTagRow
 from vitrine.items.schemas import Item
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 ITEM_COLUMNS = [getattr(ItemRow, name) for name in Item.model_fields]
 
 
 def find_items(context: StoreContext, *conditions: ColumnElement[bool]) -> list[Item]:
-    statement = select(*ITEM_COLUMNS).where(ItemRow.store_id == context.store.id, *conditions)
+    statement = select(*ITEM_COLUMNS).where(
+        is_scoped_to(ItemRow.store_id, context.store.id), *conditions
+    )
     return [Item.model_validate(row) for row in context.session.execute(statement).mappings()]
 
 
@@ -32,6 +35,6 @@ def get_item(context: StoreContext, item_id: UUID) -> Item:
 
 def find_item_ids_by_tag(context: StoreContext, tags: Collection[str]) -> dict[str, UUID]:
     statement = select(ItemTagRow.tag, ItemTagRow.item_id).where(
-        ItemTagRow.store_id == context.store.id, is_any_of(ItemTagRow.tag, tags)
+        is_scoped_to(ItemTagRow.store_id, context.store.id), is_any_of(ItemTagRow.tag, tags)
     )
     return {row.tag: row.item_id for row in context.session.execute(statement)}

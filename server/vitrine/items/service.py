@@ -22,6 +22,7 @@ from vitrine.items.uniqueness import require_unique_identifiers, require_unused_
 from vitrine.items.writes import ItemChange, change_items, insert_items, remove_item
 from vitrine.locations.service import get_referenced_location
 from vitrine.pagination import Page, PageRequest, fetch_page
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 MAX_ITEM_COUNT = 100_000
@@ -34,7 +35,7 @@ def require_item_capacity(context: StoreContext, added_count: int) -> None:
 
 
 def list_items(context: StoreContext, page: PageRequest) -> Page[Item]:
-    statement = select(ItemRow).filter_by(store_id=context.store.id)
+    statement = select(ItemRow).where(is_scoped_to(ItemRow.store_id, context.store.id))
     return fetch_page(context.session, statement, page, schema=Item, key=ItemRow.id)
 
 
@@ -71,7 +72,9 @@ def update_item(context: StoreContext, item_id: UUID, request: ItemUpdate) -> It
 def adjust_quantity(context: StoreContext, item_id: UUID, request: QuantityAdjustment) -> Item:
     item = get_item(context, item_id)
     counted_at = context.session.scalar(
-        select(ItemRow.quantity_counted_at).filter_by(store_id=context.store.id, id=item_id)
+        select(ItemRow.quantity_counted_at).where(
+            is_scoped_to(ItemRow.store_id, context.store.id), ItemRow.id == item_id
+        )
     )
     if counted_at and request.occurred_at < counted_at:
         raise ConflictError(
@@ -100,7 +103,7 @@ def delete_item(context: StoreContext, item_id: UUID) -> None:
 
 def list_events(context: StoreContext, item_id: UUID | None, page: PageRequest) -> Page[ItemEvent]:
     """List the history of one item, or of the whole store if `item_id` is None."""
-    statement = select(ItemEventRow).filter_by(store_id=context.store.id)
+    statement = select(ItemEventRow).where(is_scoped_to(ItemEventRow.store_id, context.store.id))
     if item_id:
         statement = statement.filter_by(item_id=item_id)
     events = fetch_page(

@@ -8,13 +8,14 @@ from vitrine.errors import ConflictError
 from vitrine.items.models import ItemEventRow, ItemRow
 from vitrine.items.queries import find_item_ids_by_tag, find_items, get_item
 from vitrine.items.schemas import Item, ItemCreate
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 
 def require_unused_id(context: StoreContext, item_id: UUID) -> None:
     """Refuse the id of an existing item, and that of a deleted one, whose history remains."""
     history = exists().where(
-        ItemEventRow.store_id == context.store.id, ItemEventRow.item_id == item_id
+        is_scoped_to(ItemEventRow.store_id, context.store.id), ItemEventRow.item_id == item_id
     )
     if context.session.scalar(select(history)):
         raise ConflictError("duplicate_id", "This item has already been added.")

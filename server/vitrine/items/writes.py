@@ -19,6 +19,7 @@ from vitrine.database import get_current_time
 from vitrine.items.models import ItemEventRow, ItemRow
 from vitrine.items.schemas import Item, ItemCreate, ItemEventType
 from vitrine.locations.service import fetch_location_names
+from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 EVENT_TYPES: dict[str, ItemEventType] = {
@@ -148,7 +149,8 @@ def set_quantity_count_times(context: StoreContext, times_by_id: Mapping[UUID, d
 
 
 def remove_item(context: StoreContext, item: Item) -> None:
-    context.session.execute(delete(ItemRow).filter_by(store_id=context.store.id, id=item.id))
+    is_in_store = is_scoped_to(ItemRow.store_id, context.store.id)
+    context.session.execute(delete(ItemRow).where(is_in_store, ItemRow.id == item.id))
     context.add_tombstone("item", item.id)
     event_row = create_event_row(
         context, item, "delete", field="quantity", old_value=str(item.quantity)

@@ -14,9 +14,14 @@ from vitrine.errors import DomainError, ErrorResponse, NotAMemberError
 from vitrine.pagination import PageQuery
 from vitrine.stores.access import MemberAccess
 from vitrine.stores.models import StoreRow
-from vitrine.sync import service
+from vitrine.sync import cancellation, service
 from vitrine.sync.notifications import NotificationHub
-from vitrine.sync.schemas import ChangePage, SubscriptionRequest
+from vitrine.sync.schemas import (
+    CancellationRequest,
+    CancellationResult,
+    ChangePage,
+    SubscriptionRequest,
+)
 
 TOKEN_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 20
@@ -27,6 +32,12 @@ router = APIRouter(prefix="/stores/{store_id}", tags=["sync"])
 @router.get("/changes", response_model=ChangePage, responses={410: {"model": ErrorResponse}})
 def list_changes(access: MemberAccess, page: PageQuery) -> Response:
     return Response(access.read(service.get_change_page_json, page), media_type="application/json")
+
+
+@router.post("/cancellations")
+def cancel_mutations(access: MemberAccess, body: CancellationRequest) -> CancellationResult:
+    """Reports which of the mutations were applied, and keeps the others from ever applying."""
+    return access.write(cancellation.cancel_mutations, body)
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:

@@ -10,10 +10,17 @@ from vitrine.schemas import RequestSchema, Schema
 from vitrine.stores.schemas import Member, PickList, Store
 from vitrine.sync.models import DeletedRecordType
 
+MAX_CANCELLED_MUTATION_COUNT = 500
+
 
 class Tombstone(Schema):
     record_type: DeletedRecordType
     record_id: UUID
+
+
+class DownloadSize(Schema):
+    item_count: int
+    audit_line_count: int
 
 
 class ChangePageHeader(Schema):
@@ -21,6 +28,9 @@ class ChangePageHeader(Schema):
 
     next_cursor: str = Field(description="The `cursor` of the next page or the next pull.")
     has_more: bool
+    download_size: DownloadSize | None = Field(
+        default=None, description="The whole store's size, if `cursor` is absent and `hasMore`."
+    )
     server_time: datetime
     store: Store
     members: list[Member]
@@ -36,6 +46,19 @@ class ChangePage(ChangePageHeader):
     items: list[Item]
     audits: list[Audit]
     audit_lines: list[AuditLine]
+
+
+class CancellationRequest(RequestSchema):
+    mutation_ids: list[UUID] = Field(
+        min_length=1,
+        max_length=MAX_CANCELLED_MUTATION_COUNT,
+        description="Entry ids if `auditId` is set, and otherwise `Idempotency-Key` values.",
+    )
+    audit_id: UUID | None = None
+
+
+class CancellationResult(Schema):
+    applied_ids: list[UUID] = Field(description="These stay applied. The others never will be.")
 
 
 class SubscriptionRequest(RequestSchema):

@@ -16,13 +16,14 @@ from vitrine.items.schemas import Item
 from vitrine.locations.models import LocationRow
 from vitrine.locations.schemas import Location
 from vitrine.pagination import PageRequest
+from vitrine.query_scopes import is_scoped_to
 from vitrine.schemas import Schema
 from vitrine.stores import members, pick_lists
 from vitrine.stores.access import StoreContext
 from vitrine.stores.models import StoreRow
 from vitrine.stores.service import get_store
 from vitrine.sync.models import TombstoneRow
-from vitrine.sync.schemas import ChangePageHeader, Tombstone
+from vitrine.sync.schemas import ChangePageHeader, DownloadSize, Tombstone
 
 
 class StaleCursorError(DomainError):
@@ -68,14 +69,17 @@ def _list_sources(store_id: UUID, synced_audit_ids: list[UUID]) -> list[FeedSour
     return [
         FeedSource("tombstones", TombstoneRow, Tombstone, TombstoneRow.store_id == store_id),
         FeedSource("locations", LocationRow, Location, LocationRow.store_id == store_id),
-        FeedSource("items", ItemRow, Item, ItemRow.store_id == store_id),
+        FeedSource("items", ItemRow, Item, is_scoped_to(ItemRow.store_id, store_id)),
         FeedSource("audits", AuditRow, Audit, AuditRow.store_id == store_id),
         *(
             FeedSource(
                 "auditLines",
                 AuditLineRow,
                 AuditLine,
-                and_(AuditLineRow.store_id == store_id, AuditLineRow.audit_id == audit_id),
+                and_(
+                    is_scoped_to(AuditLineRow.store_id, store_id),
+                    is_scoped_to(AuditLineRow.audit_id, audit_id),
+                ),
             )
             for audit_id in synced_audit_ids
         ),
@@ -116,6 +120,19 @@ def _fetch_json_records(
     return list(session.connection().scalars(statement).all())
 
 
+def _fetch_download_size(session: Session, sources: list[FeedSource]) -> DownloadSize:
+    def count_records(list_name: str) -> int:
+        return sum(
+            session.scalars(select(func.count()).where(source.condition)).one()
+            for source in sources
+            if source.list_name == list_name
+        )
+
+    return DownloadSize(
+        item_count=count_records("items"), audit_line_count=count_records("auditLines")
+    )
+
+
 def get_change_page_json(context: StoreContext, request: PageRequest) -> str:
     """Return a `ChangePage` as JSON.
 
@@ -138,9 +155,12 @@ def get_change_page_json(context: StoreContext, request: PageRequest) -> str:
             records = _fetch_json_records(session, source, cursor_revision, last_revision)
             records_by_list[source.list_name] += records
 
+    has_more = last_revision < store.revision
+    is_long_download = has_more and not request.cursor
     header_json = ChangePageHeader(
         next_cursor=f"{store.epoch}.{last_revision}",
-        has_more=last_revision < store.revision,
+        has_more=has_more,
+        download_size=_fetch_download_size(session, sources) if is_long_download else None,
         server_time=get_current_time(),
         store=get_store(context),
         members=members.list_members(context, PageRequest()).results,
