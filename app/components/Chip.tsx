@@ -22,7 +22,13 @@ export function Chip({ label, onPress, variant = 'surface', trailingIcon, ...pro
   const backgrounds = { surface: colors.surface, soft: colors.soft.accent, filled: colors.accent };
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget} {...props}>
-      <View style={[styles.chip, { backgroundColor: backgrounds[variant] }]}>
+      <View
+        style={[
+          styles.chip,
+          trailingIcon && styles.chipWithIcon,
+          { backgroundColor: backgrounds[variant] },
+        ]}
+      >
         <Text variant="control" color={TEXT_COLORS[variant]} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -44,5 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
+  // The icon's glyph has a margin of its own.
+  chipWithIcon: { paddingRight: 8, gap: 2 },
   label: { flexShrink: 1 },
 });
