@@ -44,14 +44,28 @@ export function hasActiveFilters(filters: ItemFilters): boolean {
   return filters.emptyField !== undefined || listActiveFields(filters).length > 0;
 }
 
+type ItemPredicate = (item: Item) => boolean;
+
+function createFieldPredicate(field: FilterField, values: FilterValue[] = []): ItemPredicate {
+  const keys = values.map(value => getFilterKey(field, value));
+  if (field === 'category') {
+    return item => keys.includes(getCategoryKey(item.category));
+  }
+  return item => keys.includes(item[field]);
+}
+
 export function filterItems(items: readonly Item[], filters: ItemFilters): readonly Item[] {
   const { emptyField } = filters;
-  let matches = emptyField ? items.filter(item => item[emptyField] === null) : items;
-  for (const field of listActiveFields(filters)) {
-    const keys = new Set(filters[field]?.map(value => getFilterKey(field, value)));
-    matches = matches.filter(item => keys.has(getFilterKey(field, item[field])));
+  const predicates = listActiveFields(filters).map(field =>
+    createFieldPredicate(field, filters[field]),
+  );
+  if (emptyField) {
+    predicates.push(item => item[emptyField] === null);
   }
-  return matches;
+  if (predicates.length === 0) {
+    return items;
+  }
+  return items.filter(predicates.reduce((first, second) => item => first(item) && second(item)));
 }
 
 /** Counts the items that have each value of `field`, by `getFilterKey`. */

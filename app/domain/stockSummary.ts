@@ -1,7 +1,13 @@
 /** Totals of the stock. Weights are integer milligrams and values integer thousandths. */
 import type { Item } from '@app/api/generated';
 
-import { type Buckets, listBucketRecords } from './buckets';
+import {
+  type Bucket,
+  type Buckets,
+  countRecords,
+  listBucketRecords,
+  memoizeByBucket,
+} from './buckets';
 import { toThousandths } from './decimals';
 import { type AmountField, getCategoryKey } from './itemFilters';
 import { MAX_KARAT } from './metals';
@@ -114,8 +120,7 @@ export function summarizeStock(items: Buckets<Item>): StockSummary {
   return { inStock, missing, groups, emptyFieldCounts };
 }
 
-/** Returns the gross weight of those of `items` that are in stock, in milligrams. */
-export function sumInStockWeightMg(items: readonly Item[]): number {
+function sumInStockWeightMg(items: readonly Item[]): number {
   let weightMg = 0;
   for (const item of items) {
     if (item.status === 'in_stock') {
@@ -123,4 +128,15 @@ export function sumInStockWeightMg(items: readonly Item[]): number {
     }
   }
   return weightMg;
+}
+
+const sumBucketWeight = memoizeByBucket((bucket: Bucket<Item>) => ({
+  weightMg: sumInStockWeightMg(listBucketRecords(bucket)),
+}));
+
+/** Returns the gross weight of those of `listedItems`, a subset of `items`, that are in stock. */
+export function sumListedWeightMg(items: Buckets<Item>, listedItems: readonly Item[]): number {
+  return listedItems.length === countRecords(items)
+    ? items.reduce((sum, bucket) => sum + sumBucketWeight(bucket).weightMg, 0)
+    : sumInStockWeightMg(listedItems);
 }

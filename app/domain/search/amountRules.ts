@@ -31,7 +31,8 @@ const CURRENCY_SUFFIX =
   ' ?(?:[$£€¥₹]|aed|aud|cad|chf|eur|gbp|inr|sar|usd|(?:dirham|dollar|euro|pound|rupee)s?)';
 const PRICE = `(?:${CURRENCY_PREFIX})?${PRICE_NUMBER}(?:${CURRENCY_SUFFIX})?`;
 
-const APPROXIMATION_TOLERANCE = 0.1;
+// A customer who asks for about 10 g is shown 8 to 12 g.
+const APPROXIMATION_TOLERANCE = 0.2;
 
 const COMPARISONS: { label: string; pattern: string; getBounds(amount: number): Bounds }[] = [
   {
@@ -124,7 +125,7 @@ const PRICE_MEASURE: Measure = {
   },
 };
 
-// In floating point 3 * 0.9 is above 2.7, which would exclude a piece on the bound.
+// In floating point 3 * 0.8 is above 2.4, which would exclude a piece on the bound.
 function roundBounds([min, max]: Bounds): Bounds {
   return [fromThousandths(toThousandths(min)), fromThousandths(toThousandths(max))];
 }

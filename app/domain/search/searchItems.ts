@@ -13,13 +13,15 @@ import {
   type RankEntry,
   UNPUNCTUATED_CODE_MATCH,
 } from './criteria';
-import { CODE_DELIMITER, listItemCodes, listSearchEntries } from './searchIndex';
+import { type BucketIndex, CODE_DELIMITER, indexItems, listItemCodes } from './searchIndex';
 import { parseSearchTerms } from './searchTerms';
 import { compactCode, normalizeWords } from './words';
 
-/** Ranks by the whole of `text` as a code or a tag, or as a part of one. */
-function createCodeRanker(text: string): RankEntry {
-  const tag = normalizeTag(text);
+// Each rank has two result groups: the items in stock, then the others.
+const GROUP_COUNT = NO_MATCH * 2;
+
+/** Ranks by `tag` as a whole code or tag, or as a part of one. */
+function createCodeRanker(tag: string): RankEntry {
   const code = compactCode(tag);
   const suffix = code + CODE_DELIMITER;
   const wholeCode = CODE_DELIMITER + suffix;
@@ -27,7 +29,7 @@ function createCodeRanker(text: string): RankEntry {
 
   return entry => {
     const { codes } = entry;
-    if (code === '' || codes.indexOf(code) < 0) {
+    if (codes.indexOf(code) < 0) {
       return NO_MATCH;
     }
     if (codes.indexOf(suffix) < 0) {
@@ -58,6 +60,39 @@ function createTermRanker(text: string): RankEntry {
     : rankers.reduceRight((rankRest, rankTerm) => combineRankers(rankTerm, rankRest));
 }
 
+/** Returns each item's result group by its `sortedIndex`, or `GROUP_COUNT` if it does not match. */
+function assignGroups(
+  indexes: readonly BucketIndex[],
+  itemCount: number,
+  text: string,
+): Uint8Array {
+  const tag = normalizeTag(text);
+  const code = compactCode(tag);
+  const textWords = normalizeWords(text) || null;
+  const rankByCode = createCodeRanker(tag);
+  const rankByTerms = createTermRanker(text);
+  const groupIndexes = new Uint8Array(itemCount).fill(GROUP_COUNT);
+
+  for (const { entries, codes } of indexes) {
+    const hasCodeMatch = code !== '' && codes.includes(code);
+    for (let index = 0; index < entries.length; index += 1) {
+      const entry = entries[index]!;
+      let rank = rankByTerms(entry);
+      // An item's whole name finds it, even one that reads as a phrase: "Under 18 bracelet".
+      if (rank === NO_MATCH && entry.nameWords === textWords) {
+        rank = PARTIAL_MATCH;
+      }
+      if (hasCodeMatch) {
+        rank = Math.min(rank, rankByCode(entry));
+      }
+      if (rank !== NO_MATCH) {
+        groupIndexes[entry.sortedIndex] = rank * 2 + (entry.isInStock ? 0 : 1);
+      }
+    }
+  }
+  return groupIndexes;
+}
+
 /**
  * Returns the items that match `text`, best match first. Among equal matches those in stock come
  * first, in the order of `sort`. Blank text matches every item, and builds no index.
@@ -71,23 +106,12 @@ export function searchItems(
   if (text.trim() === '') {
     return sortedItems;
   }
-  const rankByCode = createCodeRanker(text);
-  const rankByTerms = createTermRanker(text);
-  const textWords = normalizeWords(text) || null;
-  // Two groups for each rank: in stock, and not.
-  const groups = Array.from({ length: NO_MATCH * 2 }, (): Item[] => []);
-
-  for (const entry of listSearchEntries(items, sortedItems)) {
-    const codeRank = rankByCode(entry);
-    let termRank = rankByTerms(entry);
-    // An item's whole name finds it, even one that reads as a phrase: "Under 18 bracelet".
-    if (termRank === NO_MATCH && entry.nameWords === textWords) {
-      termRank = PARTIAL_MATCH;
-    }
-    const rank = codeRank < termRank ? codeRank : termRank;
-    if (rank !== NO_MATCH) {
-      const { item } = entry;
-      groups[item.status === 'in_stock' ? rank * 2 : rank * 2 + 1]!.push(item);
+  const groupIndexes = assignGroups(indexItems(items, sortedItems), sortedItems.length, text);
+  const groups = Array.from({ length: GROUP_COUNT }, (): Item[] => []);
+  for (let index = 0; index < sortedItems.length; index += 1) {
+    const groupIndex = groupIndexes[index]!;
+    if (groupIndex < GROUP_COUNT) {
+      groups[groupIndex]!.push(sortedItems[index]!);
     }
   }
   return ([] as Item[]).concat(...groups);

@@ -28,7 +28,8 @@ const STOP_WORDS = new Set(
   ].flatMap(line => line.split(' ')),
 );
 
-const TOKEN = /(?:[^\s,;?!]|,(?=\d+(?:\s|$)))+/g;
+// A comma ends a word, unless it is a decimal one.
+const TOKEN = /ear rings?|(?:\d,\d|[^\s,;?!])+/gi;
 const HYPHENATED_NUMBER = /^\s*\d+(-\d+)+\s*$/;
 
 function listRules(text: string): PhraseRule[] {

@@ -10,8 +10,12 @@ export interface ActivityEntry {
 
 /** Lists `events` newest first, and marks where each day of the phone's time zone begins and ends. */
 export function listActivityEntries(events: readonly ItemEvent[]): ActivityEntry[] {
-  const days = events.map(event => dayjs(event.at).format('YYYY-MM-DD'));
-  return events.map((event, index) => ({
+  // The server lists events as it received them, and a change made offline arrives late.
+  const sortedEvents = [...events].sort(
+    (first, second) => Date.parse(second.at) - Date.parse(first.at),
+  );
+  const days = sortedEvents.map(event => dayjs(event.at).format('YYYY-MM-DD'));
+  return sortedEvents.map((event, index) => ({
     event,
     isFirstOfDay: days[index] !== days[index - 1],
     isLastOfDay: days[index] !== days[index + 1],

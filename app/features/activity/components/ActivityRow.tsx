@@ -17,7 +17,7 @@ export function ActivityRow({ event }: { event: ItemEvent }) {
 
   return (
     <Row
-      title={joinDetails(title, event.reason)}
+      title={title.endsWith(event.reason) ? title : joinDetails(title, event.reason)}
       titleVariant="bodyMedium"
       titleLineCount={3}
       leading={<IconTile icon={icon} tone={tone} />}
@@ -32,7 +32,7 @@ export function ActivityRow({ event }: { event: ItemEvent }) {
       </Text>
       {event.isConflict && (
         <Text variant="detailMedium" color="warning">
-          Replaced a change made on another phone
+          Conflict: changed on two phones
         </Text>
       )}
     </Row>

@@ -4,13 +4,7 @@ import type { Item } from '@app/api/generated';
 import { Badge } from '@app/components/Badge';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import {
-  formatMetal,
-  formatPrice,
-  formatWeight,
-  joinDetails,
-  STATUS_LABELS,
-} from '@app/domain/format';
+import { formatMetal, formatPrice, formatWeight, STATUS_LABELS } from '@app/domain/format';
 import { STATUS_TONES } from '@app/features/items/components/ItemRow';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useAppSelector } from '@app/redux/hooks';
@@ -32,7 +26,6 @@ interface ItemCardProps {
 export function ItemCard({ item, isFirstColumn, onPress }: ItemCardProps) {
   const backgroundColor = useColors().surface;
   const currencyNote = useAppSelector(selectCurrencyNote);
-  const weight = item.grossWeightG !== null && formatWeight(item.grossWeightG);
 
   return (
     <Touchable
@@ -48,9 +41,16 @@ export function ItemCard({ item, isFirstColumn, onPress }: ItemCardProps) {
         <Text variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </Text>
-        <Text variant="detail" color="secondaryText">
-          {joinDetails(formatMetal(item), weight)}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="detail" color="secondaryText">
+            {formatMetal(item)}
+          </Text>
+          {item.grossWeightG !== null && (
+            <Text variant="detail" color="secondaryText" isTabular>
+              {formatWeight(item.grossWeightG)}
+            </Text>
+          )}
+        </View>
         <View style={styles.footer}>
           {item.status !== 'in_stock' && (
             <Badge label={STATUS_LABELS[item.status]} tone={STATUS_TONES[item.status]} />
@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
   secondColumn: { marginStart: CARD_GAP / 2, marginEnd: SCREEN_MARGIN },
   photo: { width: '100%', height: 'auto', aspectRatio: 1, borderRadius: 0 },
   texts: { flexGrow: 1, padding: 12, gap: 2 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   footer: { flexGrow: 1, justifyContent: 'flex-end', alignItems: 'flex-start', marginTop: 4 },
 });

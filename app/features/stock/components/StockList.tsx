@@ -8,6 +8,7 @@ import { GroupCell } from '@app/components/Group';
 import type { Buckets } from '@app/domain/buckets';
 import { filterItems } from '@app/domain/itemFilters';
 import { searchItems } from '@app/domain/search/searchItems';
+import { sumListedWeightMg } from '@app/domain/stockSummary';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
@@ -30,6 +31,7 @@ const QueryResults = memo(function QueryResults({ items, query }: QueryResultsPr
   const listRef = useRef<FlashListRef<Item>>(null);
   const matches = useMemo(() => searchItems(items, text, sort), [items, text, sort]);
   const listedItems = useMemo(() => filterItems(matches, filters), [matches, filters]);
+  const weightMg = useMemo(() => sumListedWeightMg(items, listedItems), [items, listedItems]);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -58,7 +60,7 @@ const QueryResults = memo(function QueryResults({ items, query }: QueryResultsPr
         numColumns={layout === 'grid' ? 2 : 1}
         keyExtractor={item => item.id}
         renderItem={renderItem}
-        ListHeaderComponent={<StockListHeader items={listedItems} />}
+        ListHeaderComponent={<StockListHeader itemCount={listedItems.length} weightMg={weightMg} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

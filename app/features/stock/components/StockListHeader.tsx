@@ -1,24 +1,19 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Item } from '@app/api/generated';
 import { Text } from '@app/components/Text';
 import { fromThousandths } from '@app/domain/decimals';
 import { formatCount, formatWeight } from '@app/domain/format';
-import { sumInStockWeightMg } from '@app/domain/stockSummary';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
 
 import { SortButton } from './SortButton';
 
 /** The count and the weight of the listed items, and their order. */
-export function StockListHeader({ items }: { items: readonly Item[] }) {
-  const weightMg = useMemo(() => sumInStockWeightMg(items), [items]);
-
+export function StockListHeader({ itemCount, weightMg }: { itemCount: number; weightMg: number }) {
   return (
     <View style={styles.header}>
       <View accessible aria-live="polite" style={styles.totals}>
         <Text variant="detailMedium" isTabular>
-          {formatCount(items.length, 'item')}
+          {formatCount(itemCount, 'item')}
         </Text>
         {weightMg > 0 && (
           <Text variant="detail" color="secondaryText" isTabular>
