@@ -12,11 +12,16 @@ interface ExpandableRowsProps<Entry> {
   entries: readonly Entry[];
   /** Returns a keyed row. */
   renderRow: (entry: Entry) => ReactNode;
+  initialRowCount?: number;
 }
 
 /** The first rows of a `Group`, and a row that shows more. */
-export function ExpandableRows<Entry>({ entries, renderRow }: ExpandableRowsProps<Entry>) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+export function ExpandableRows<Entry>({
+  entries,
+  renderRow,
+  initialRowCount = INITIAL_ROW_COUNT,
+}: ExpandableRowsProps<Entry>) {
+  const [visibleCount, setVisibleCount] = useState(initialRowCount);
   const nextPageSize = Math.min(PAGE_SIZE, entries.length - visibleCount);
   return (
     <>

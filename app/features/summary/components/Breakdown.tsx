@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ExpandableRows } from '@app/components/ExpandableRows';
 import { Group } from '@app/components/Group';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import type { StockGrouping, StockSummary } from '@app/domain/stockSummary';
@@ -8,6 +9,9 @@ import { selectLocationsById } from '@app/redux/selectors';
 
 import { type BreakdownMeasure, chooseMeasure, listBreakdownEntries } from '../breakdown';
 import { TotalsRow } from './TotalsRow';
+
+// Categories are free text, so an imported stock may have hundreds.
+const INITIAL_ROW_COUNT = 12;
 
 const SEGMENTS: { value: StockGrouping; label: string }[] = [
   { value: 'metal', label: 'Metal' },
@@ -30,9 +34,13 @@ export function Breakdown({ summary }: { summary: StockSummary }) {
     <>
       <SegmentedControl segments={SEGMENTS} value={grouping} onChange={setGrouping} />
       <Group label="In stock" note={MEASURE_LABELS[measure]}>
-        {listBreakdownEntries(summary, grouping, locations).map((entry, index) => (
-          <TotalsRow key={index} measure={measure} {...entry} />
-        ))}
+        <ExpandableRows
+          entries={listBreakdownEntries(summary, grouping, locations)}
+          initialRowCount={INITIAL_ROW_COUNT}
+          renderRow={entry => (
+            <TotalsRow key={JSON.stringify(entry.filters)} measure={measure} {...entry} />
+          )}
+        />
       </Group>
     </>
   );
