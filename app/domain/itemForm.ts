@@ -71,7 +71,7 @@ const tagSchema = z
 const fieldsSchema = z.object({
   name: createTextSchema(120).min(1, 'Enter a name'),
   productCode: createTextSchema(30).min(1, 'Enter a product code'),
-  productNo: createTextSchema(30).min(1, 'Enter or generate a product no.'),
+  productNo: createTextSchema(30).min(1, 'Enter a product no.'),
   category: createTextSchema(40),
   barcodeId: tagSchema,
   rfidTagId: tagSchema,

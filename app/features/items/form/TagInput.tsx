@@ -54,7 +54,7 @@ export function TagInput({ name, ...fieldProps }: TagInputProps) {
     const readTag = splitter.handleEnter(inputText);
     setOtherTag(offeredTag => readTag ?? offeredTag);
     setBufferedText(null);
-    commitText(getValues(name));
+    commitText(splitter.acceptedText);
     // With a reader the field keeps the focus, or the next Enter would press another control.
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();

@@ -6,7 +6,8 @@ import { normalizeTag } from '@app/domain/tags';
  * while keystrokes are in flight, so its text may or may not still hold the earlier reads.
  */
 export class TagReadSplitter {
-  private acceptedText = '';
+  /** The input's text at the first Enter. Empty before it. */
+  acceptedText = '';
   private consumedText = '';
 
   /** Returns true if `text` extends an accepted tag with a further read, and false for an edit. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 
@@ -48,6 +48,14 @@ function ItemForm({ navigation, session, onSessionChange }: ItemFormProps) {
   const saveItem = useItemSaving(session, photo);
   const allowClosing = useDiscardGuard(form.formState.isDirty || photo.isChanged);
   const isNewEntry = !session.baseItem && !session.rejection;
+
+  const { trigger } = form;
+  useEffect(() => {
+    // Marks the field that the server refused, if a local rule finds it too.
+    if (session.rejection) {
+      trigger();
+    }
+  }, [session.rejection, trigger]);
 
   const saveAndClose = useFormSubmission(form, async values => {
     await saveItem(values);

@@ -23,7 +23,7 @@ export function NewLocationDialog({ onCreated, onClose }: NewLocationDialogProps
   return (
     <PromptDialog
       title="New location"
-      message="A showcase, a tray, a drawer or the safe."
+      message="A showcase, tray, drawer or safe."
       label="Location name"
       inputProps={{ autoCapitalize: 'words' }}
       schema={createLocationNameSchema(locations)}
