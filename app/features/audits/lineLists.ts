@@ -6,6 +6,7 @@ import type { Buckets } from '@app/domain/buckets';
 import { getLineResult, isLineListed } from '@app/domain/counting';
 import { formatMetal } from '@app/domain/format';
 import { getMisplacedLocationId, getOverQuantity } from '@app/domain/lineNotes';
+import { normalizeWords } from '@app/domain/search/words';
 import { createRecordSorter, getNaturalSortKey } from '@app/domain/sortedRecords';
 import type { StoreData } from '@app/domain/storeData';
 
@@ -51,23 +52,16 @@ export function sortLines(lines: Buckets<AuditLine>, locationsById: StoreData['l
   return getLineSorter(locationsById)(lines);
 }
 
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[\u00c0-\u024f]+/g, letters =>
-      letters.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
-    );
-}
-
 const getSearchText = weakMapMemoize((line: AuditLine) => {
   const { name, productCode, locationName, rfidTagId, barcodeId, scannedTag } = line;
   const tags = [rfidTagId, barcodeId, scannedTag];
-  return foldText([name, productCode, formatMetal(line), locationName, ...tags].join(' '));
+  const details = [name, normalizeWords(name), productCode, formatMetal(line), locationName];
+  return [...details, ...tags].join(' ').toLowerCase();
 });
 
 /** Keeps the lines that contain every word of `query`. */
 export function searchLines(lines: Lines, query: string): Lines {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
   if (words.length === 0) {
     return lines;
   }

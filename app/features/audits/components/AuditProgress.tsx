@@ -36,8 +36,8 @@ export function AuditProgress({ counts }: { counts: AuditCounts }) {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  count: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  count: { flexGrow: 1, flexShrink: 1 },
   // On Android a nested text's smaller line height applies to the whole line and clips the number.
   total: { letterSpacing: 0, lineHeight: TEXT_VARIANTS.largeNumber.lineHeight },
 });

@@ -19,7 +19,8 @@ export function LineRow({ line, ...rowProps }: LineRowProps) {
   return (
     <Row
       title={getLineTitle(line)}
-      titleVariant="bodyStrong"
+      // The smaller type fits a 24-digit RFID tag on one line.
+      titleVariant={line.itemId === null ? 'control' : 'bodyStrong'}
       leading={
         line.itemId === null ? (
           <IconTile icon="help" tone="info" size={THUMBNAIL_SIZE} />

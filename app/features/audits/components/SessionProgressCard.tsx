@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   weightButton: {
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -ROW_PADDING,
+    paddingVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -39,7 +39,8 @@ export function useCorrections(auditId: string) {
   const validSelections = corrections.flatMap(
     correction => findSelection(correction, selections) ?? [],
   );
-  const automaticCount = corrections.filter(({ mode }) => mode === 'automatic').length;
+  const countByMode = (mode: Correction['mode']) =>
+    corrections.filter(correction => correction.mode === mode).length;
 
   const application = useMutation({
     mutationFn: () =>
@@ -64,7 +65,9 @@ export function useCorrections(auditId: string) {
     preview,
     selections,
     chooseCorrections,
-    changeCount: automaticCount + validSelections.length,
+    changeCount: countByMode('automatic') + validSelections.length,
+    unselectedCount:
+      countByMode('optional') + countByMode('needs_quantity') - validSelections.length,
     application,
   };
 }

@@ -33,7 +33,8 @@ const TEXT_COLORS = [
 ] as const;
 
 export const REPORT_CSS = [
-  'svg{display:block;font-family:"Helvetica Neue",Roboto,Arial,sans-serif}',
+  // Font fallback can choose Noto Sans Grantha for a Tamil word, and that lacks Tamil vowel signs.
+  'svg{display:block;font-family:"Helvetica Neue",Roboto,Arial,"Noto Sans Tamil",sans-serif}',
   'text{unicode-bidi:plaintext;text-rendering:geometricPrecision}',
   ...Object.entries(FONTS).map(([name, { size, css }]) => `.${name}{font-size:${size}px;${css}}`),
   ...TEXT_COLORS.map(name => `.${name}{fill:${LIGHT_COLORS[name]}}`),

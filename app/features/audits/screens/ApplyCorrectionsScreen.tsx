@@ -16,6 +16,13 @@ import { useCorrections } from '../hooks/useCorrections';
 
 const TITLE = 'Apply corrections';
 
+/** The optional corrections can lie far below the automatic ones. */
+function getUnselectedNote(count: number): string | undefined {
+  return count > 0
+    ? `${formatCount(count, 'optional correction is', 'optional corrections are')} not ticked.`
+    : undefined;
+}
+
 export function ApplyCorrectionsScreen({ navigation, route }: ScreenProps<'ApplyCorrections'>) {
   const { auditId } = route.params;
   const showToast = useToast();
@@ -24,7 +31,7 @@ export function ApplyCorrectionsScreen({ navigation, route }: ScreenProps<'Apply
   const scopeLocations = useAppSelector(selectLocations).filter(
     ({ id }) => !audit?.scopeLocationIds.length || audit.scopeLocationIds.includes(id),
   );
-  const { preview, selections, chooseCorrections, changeCount, application } =
+  const { preview, selections, chooseCorrections, changeCount, unselectedCount, application } =
     useCorrections(auditId);
   const isApplying = application.isPending || application.isSuccess;
   const isAlreadyApplied = audit?.status === 'applied' && !isApplying;
@@ -72,7 +79,7 @@ export function ApplyCorrectionsScreen({ navigation, route }: ScreenProps<'Apply
     <ModalScreen
       title={TITLE}
       isScrollable={preview.data.length === 0}
-      footerNote={isOffline ? OFFLINE_REASON : undefined}
+      footerNote={isOffline ? OFFLINE_REASON : getUnselectedNote(unselectedCount)}
       footer={
         <Button
           label={
