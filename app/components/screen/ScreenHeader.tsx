@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  spacer: { flexShrink: 1000 },
+  spacer: { flexShrink: 1_000_000 },
   title: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });
