@@ -43,9 +43,29 @@ export async function signIn(page: Page, user: ApiUser) {
   await expect(page.getByRole('heading', { name: 'Stock', exact: true })).toBeVisible();
 }
 
-/** Sends the keystrokes of a reader in keyboard mode. */
-export async function typeReaderTags(page: Page, ...tags: string[]) {
-  await page.keyboard.type(tags.map(tag => `${tag}\n`).join(''));
+const CONTROL_KEYS: Record<string, object> = {
+  '\n': { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+  '\t': { key: 'Tab', windowsVirtualKeyCode: 9 },
+};
+
+/**
+ * Sends the keystrokes of a reader in keyboard mode. Unlike `page.keyboard`, a reader does not wait
+ * for the page to handle each key, so a busy page causes no pause in the input.
+ */
+export async function typeReaderKeys(page: Page, keys: string) {
+  const session = await page.context().newCDPSession(page);
+  const events = [...keys].flatMap(key =>
+    (['keyDown', 'keyUp'] as const).map(type => ({
+      type,
+      ...(CONTROL_KEYS[key] ?? { key, text: key }),
+    })),
+  );
+  await Promise.all(events.map(event => session.send('Input.dispatchKeyEvent', event)));
+  await session.detach();
+}
+
+export function typeReaderTags(page: Page, ...tags: string[]) {
+  return typeReaderKeys(page, tags.map(tag => `${tag}\n`).join(''));
 }
 
 export function showBarcode(page: Page, barcode: string) {

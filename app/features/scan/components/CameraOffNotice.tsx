@@ -6,12 +6,23 @@ import { Text } from '@app/components/Text';
 import { useDevice } from '@app/device/DeviceContext';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
 
+import { useIsShorterThan } from '../hooks/useIsShorterThan';
+
+// Below this height the icon and the large title would push the button out of sight.
+const MIN_FULL_HEIGHT = 280;
+
 export function CameraOffNotice() {
   const { system } = useDevice();
+  const [isCompact, handleLayout] = useIsShorterThan(MIN_FULL_HEIGHT);
   return (
-    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-      <IconTile icon="camera-off-outline" tone="silver" size={52} />
-      <Text role="heading" variant="heading" isCentered>
+    <ScrollView
+      onLayout={handleLayout}
+      style={styles.container}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.content}
+    >
+      {!isCompact && <IconTile icon="camera-off-outline" tone="silver" size={52} />}
+      <Text role="heading" variant={isCompact ? 'title' : 'heading'} isCentered>
         Camera access is off
       </Text>
       <Text color="secondaryText" isCentered>
@@ -28,6 +39,7 @@ export function CameraOffNotice() {
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',

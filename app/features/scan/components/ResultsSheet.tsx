@@ -1,16 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { useBottomSheet, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 
 import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
 
 import { SHEET_AREA_HEIGHT } from './Scanner';
-import { ScanSheet } from './ScanSheet';
+import { ScanSheet, SheetHandle } from './ScanSheet';
 
 const SNAP_POINTS = [SHEET_AREA_HEIGHT, '100%'];
+
+/** Does by a tap what dragging does, which a screen reader's user cannot do. */
+function ResizeHandle() {
+  const { animatedIndex, collapse, expand } = useBottomSheet();
+  return (
+    <Touchable
+      aria-label="Expand or collapse the list"
+      hitSlop={{ bottom: 24 }}
+      onPress={() => (animatedIndex.get() < 0.5 ? expand() : collapse())}
+    >
+      <SheetHandle />
+    </Touchable>
+  );
+}
 
 interface ResultsSheetProps<Result> extends Pick<
   FlashListProps<Result>,
@@ -29,7 +44,12 @@ export function ResultsSheet<Result>({
   const SheetScrollView = useBottomSheetScrollableCreator();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <ScanSheet snapPoints={SNAP_POINTS} enableDynamicSizing={false} animateOnMount={false}>
+    <ScanSheet
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      handleComponent={ResizeHandle}
+    >
       <View style={styles.header}>{header}</View>
       <View style={styles.list}>
         <FlashList

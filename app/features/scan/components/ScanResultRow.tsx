@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
@@ -14,7 +16,8 @@ interface ScanResultRowProps {
   onUndo: (lineId: string, entryId: string) => Promise<void>;
 }
 
-export function ScanResultRow({ result, onUndo }: ScanResultRowProps) {
+// Memoised, because each scan shifts the index of every row.
+export const ScanResultRow = memo(function ScanResultRow({ result, onUndo }: ScanResultRowProps) {
   const itemStatus = useAppSelector(state => selectItem(state, result.line.id)?.status);
   const { icon, tone, detail, note } = describeScanResult(result, itemStatus);
   const title = getLineTitle(result.line);
@@ -44,4 +47,4 @@ export function ScanResultRow({ result, onUndo }: ScanResultRowProps) {
       ) : null}
     </Row>
   );
-}
+});

@@ -8,7 +8,7 @@ import { useColors } from '@app/theme/useColors';
 // Keeps the scanner's header visible above an expanded sheet.
 const TOP_MARGIN = 56;
 
-function Handle() {
+export function SheetHandle() {
   return (
     <View style={styles.handle}>
       <View style={[styles.indicator, { backgroundColor: useColors().separator }]} />
@@ -18,6 +18,8 @@ function Handle() {
 
 /** A draggable sheet over the scanner, which keeps scanning behind it. */
 export function ScanSheet(props: BottomSheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
   return (
     <BottomSheet
       // By default a screen reader would see the sheet and its content as one slider.
@@ -25,16 +27,21 @@ export function ScanSheet(props: BottomSheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={null}
-      handleComponent={Handle}
-      topInset={useSafeAreaInsets().top + TOP_MARGIN}
-      style={[styles.sheet, { backgroundColor: useColors().surface }]}
+      handleComponent={SheetHandle}
+      topInset={insets.top + TOP_MARGIN}
+      style={[styles.sheet, { backgroundColor: colors.surface, outlineColor: colors.separator }]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
+  sheet: {
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    outlineStyle: 'solid',
+    outlineWidth: StyleSheet.hairlineWidth,
+  },
   handle: { alignItems: 'center', paddingVertical: 8 },
   indicator: { width: 36, height: 5, borderRadius: 3 },
 });

@@ -10,7 +10,7 @@ import { ScreenBannerContext } from '@app/components/screen/Screen';
 import { ScreenHeader } from '@app/components/screen/ScreenHeader';
 import { useDevice } from '@app/device/DeviceContext';
 import { type Scan, scannedTagSchema } from '@app/domain/scanning/scans';
-import { CAMERA_COLORS, DARK_COLORS } from '@app/theme/colors';
+import { CAMERA_COLORS, type Colors, DARK_COLORS } from '@app/theme/colors';
 import { ColorsContext } from '@app/theme/useColors';
 
 import { useCameraAccess } from '../hooks/useCameraAccess';
@@ -23,6 +23,9 @@ import { Viewfinder } from './Viewfinder';
 
 /** The part of the scanner that the viewfinder leaves free for a sheet. */
 export const SHEET_AREA_HEIGHT = '42%';
+
+// The dark theme's own surface would not stand out from the camera's picture.
+const OVERLAY_COLORS: Colors = { ...DARK_COLORS, surface: DARK_COLORS.fill };
 
 interface ScannerProps {
   title: string;
@@ -101,7 +104,7 @@ export function Scanner({
         isTorchOn={isTorchOn}
         onScan={handleScan}
       />
-      <ColorsContext value={DARK_COLORS}>
+      <ColorsContext value={OVERLAY_COLORS}>
         <View style={{ paddingTop: insets.top }}>
           <ScreenHeader leading={leading} title={title} actions={actions} />
           {banner}

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Badge } from '@app/components/Badge';
 import { IconButton } from '@app/components/IconButton';
 import { IconTile } from '@app/components/IconTile';
@@ -17,7 +19,12 @@ interface TrayEntryRowProps {
   onRemove: (entry: TrayEntry) => void;
 }
 
-export function TrayEntryRow({ entry, destinationId, onRemove }: TrayEntryRowProps) {
+// Memoised, because each scan shifts the index of every row.
+export const TrayEntryRow = memo(function TrayEntryRow({
+  entry,
+  destinationId,
+  onRemove,
+}: TrayEntryRowProps) {
   const item = useAppSelector(state => (entry.itemId ? selectItem(state, entry.itemId) : null));
   const locationName = useAppSelector(state => item && selectLocationName(state, item.locationId));
   const removeButton = (
@@ -64,4 +71,4 @@ export function TrayEntryRow({ entry, destinationId, onRemove }: TrayEntryRowPro
       action={removeButton}
     />
   );
-}
+});

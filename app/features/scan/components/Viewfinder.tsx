@@ -5,7 +5,11 @@ import type { ColorName } from '@app/theme/colors';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 
+import { useIsShorterThan } from '../hooks/useIsShorterThan';
 import type { FeedbackKind } from '../hooks/useScanFeedback';
+
+// Below this height the hint would leave no room for the frame.
+const MIN_HEIGHT_WITH_HINT = 160;
 
 const FEEDBACK_COLORS: Record<FeedbackKind, ColorName> = {
   success: 'success',
@@ -21,14 +25,17 @@ interface ViewfinderProps {
 export function Viewfinder({ hint, feedbackKind }: ViewfinderProps) {
   const colors = useColors();
   const borderColor = colors[feedbackKind ? FEEDBACK_COLORS[feedbackKind] : 'text'];
+  const [isCompact, handleLayout] = useIsShorterThan(MIN_HEIGHT_WITH_HINT);
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <View style={[styles.frame, { borderColor }]} />
-      <View style={[styles.hint, { backgroundColor: colors.backdrop }]}>
-        <Text variant="control" isCentered>
-          {hint}
-        </Text>
-      </View>
+      {!isCompact && (
+        <View style={[styles.hint, { backgroundColor: colors.backdrop }]}>
+          <Text variant="control" isCentered>
+            {hint}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

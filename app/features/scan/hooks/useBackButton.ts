@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Handles Android's back button, in the navigator's stead, while the component is mounted. */
+/** Handles Android's back button, instead of the navigator, while the component is mounted. */
 export function useBackButton(onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {

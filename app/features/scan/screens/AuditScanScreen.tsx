@@ -53,7 +53,7 @@ function CountingScanner({ audit }: { audit: Audit }) {
         accessory={
           locations.length > 1 && (
             <Chip
-              label={location ? `Counting in ${location.name}` : 'Any location'}
+              label={location ? `In ${location.name}` : 'Any location'}
               variant={location ? 'filled' : 'surface'}
               trailingIcon="chevron-down"
               onPress={() => setIsChoosingLocation(true)}

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '@dev/testing/renderApp';
@@ -51,6 +51,19 @@ describe('finding', () => {
     await pressButton(user, 'Add item with this tag');
 
     expect(await screen.findByLabelText(label)).toHaveDisplayValue('R999');
+  });
+
+  it('closes the form’s camera, and not the form, on Android’s back button', async () => {
+    const { user } = await openScanTab();
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await enterReaderInput('R999');
+    await pressButton(user, 'Add item with this tag');
+    await pressButton(user, 'Scan barcode');
+
+    const isHandled = await act(async () => addBackListener.mock.lastCall[1]());
+
+    expect(isHandled).toBe(true);
+    expect(screen.queryByRole('heading', { name: 'Scan barcode' })).toBeNull();
   });
 
   it('refuses a code of more than 128 characters', async () => {
