@@ -1,4 +1,5 @@
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+// The CommonJS build, which is pdf-lib's `main`. Its ES build fails to load tslib 1 under Metro.
+import { ParseSpeeds, PDFDocument } from 'pdf-lib/cjs';
 import { v4 as uuidv4 } from 'uuid';
 
 import type { Device, FilePath, PdfRequest } from '@app/device/types';
