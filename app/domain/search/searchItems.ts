@@ -82,8 +82,9 @@ function assignGroups(
       if (rank === NO_MATCH && entry.nameWords === textWords) {
         rank = PARTIAL_MATCH;
       }
-      if (hasCodeMatch) {
-        rank = Math.min(rank, rankByCode(entry));
+      const codeRank = hasCodeMatch ? rankByCode(entry) : NO_MATCH;
+      if (codeRank < rank) {
+        rank = codeRank;
       }
       if (rank !== NO_MATCH) {
         groupIndexes[entry.sortedIndex] = rank * 2 + (entry.isInStock ? 0 : 1);

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { Sheet } from '@app/components/overlays/Sheet';
@@ -14,7 +15,6 @@ import { searchItems } from '@app/domain/search/searchItems';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectStoreData } from '@app/redux/selectors';
 import { stockFiltersChanged } from '@app/redux/stockQuerySlice';
-import { shallowEqual } from 'react-redux';
 
 import { FILTER_LABELS, formatFilterValue, listFilterValues } from '../filterValues';
 import { selectStockQuery } from '../selectors';
