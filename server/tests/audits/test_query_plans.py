@@ -20,7 +20,7 @@ def count_rows_read(node):
     return max([row_count, *map(count_rows_read, node.get("Plans", []))])
 
 
-def find_unselective_statements(user, operation):
+def find_unselective_statements(user, operation, max_rows_read=MAX_ROWS_READ):
     session_factory = user.client.app.state.session_factory
     with record_statements(session_factory) as statements:
         operation()
@@ -32,7 +32,7 @@ def find_unselective_statements(user, operation):
             for sql, parameters in statements
             if sql.lstrip("(").startswith(("SELECT", "UPDATE", "DELETE"))
         ]
-    return [sql for sql, plan in plans if count_rows_read(plan["Plan"]) > MAX_ROWS_READ]
+    return [sql for sql, plan in plans if count_rows_read(plan["Plan"]) > max_rows_read]
 
 
 def create_audited_store(client):
@@ -78,3 +78,13 @@ def test_pull_after_one_scan_reads_few_rows(unanalyzed_store):
     owner.scan_tags(audit, items.pop()["barcodeId"])
 
     assert find_unselective_statements(owner, lambda: owner.pull_changes(cursor=cursor)) == []
+
+
+def test_lookups_of_a_scan_batch_read_only_its_own_lines(unanalyzed_store):
+    owner, items, audit = unanalyzed_store
+    tags = [item["barcodeId"] for item in items[:500]]
+
+    statements = find_unselective_statements(owner, lambda: owner.scan_tags(audit, *tags), 500)
+
+    # The UPDATE writes an eighth of this table, for which a sequential scan is the cheapest plan.
+    assert [sql for sql in statements if not sql.startswith("UPDATE")] == []

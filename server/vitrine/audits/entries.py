@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from vitrine.audits.counting import add_entry, get_line_result, undo_entry
 from vitrine.audits.lines import (
     derive_unregistered_line_id,
-    find_lines,
+    find_lines_by_id,
     insert_item_lines,
     is_line_of,
     save_lines,
@@ -32,7 +32,7 @@ from vitrine.database import is_any_of
 from vitrine.items.models import ItemRow
 from vitrine.items.queries import find_item_ids_by_tag
 from vitrine.locations.service import fetch_location_names
-from vitrine.query_scopes import is_scoped_to
+from vitrine.query_scopes import is_scoped_to, select_by_keys
 from vitrine.stores.access import StoreContext
 
 UNKNOWN_LINE_MESSAGE = "This piece is not part of the audit."
@@ -45,11 +45,11 @@ def _find_line_ids_by_entry_id(
     """Look up which of `entries`, and of the entries that they undo, were received before."""
     entry_ids = [entry.id for entry in entries]
     entry_ids += [entry.entry_id for entry in entries if entry.kind == "undo"]
-    statement = select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
+    received_entries = select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
         is_scoped_to(ReceivedEntryRow.store_id, audit.store_id),
         is_scoped_to(ReceivedEntryRow.audit_id, audit.id),
-        is_any_of(ReceivedEntryRow.id, entry_ids),
     )
+    statement = select_by_keys(received_entries, ReceivedEntryRow.id, entry_ids)
     return {row.id: row.line_id for row in session.execute(statement)}
 
 
@@ -59,11 +59,10 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
     A tag matches the tags that lines had at the start, then the items' current tags.
     """
     session = context.session
+    expected_lines = select(AuditLineRow.id).where(is_line_of(audit), AuditLineRow.is_expected)
     snapshot_matches = union_all(
         *(
-            select(column.label("tag"), AuditLineRow.id).where(
-                is_line_of(audit), AuditLineRow.is_expected, is_any_of(column, tags)
-            )
+            select_by_keys(expected_lines.add_columns(column.label("tag")), column, tags)
             for column in (AuditLineRow.rfid_tag_id, AuditLineRow.barcode_id)
         )
     )
@@ -76,8 +75,8 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
     unregistered_ids = {
         tag: derive_unregistered_line_id(audit.id, tag) for tag in other_tags - item_ids.keys()
     }
-    is_candidate = is_any_of(AuditLineRow.id, [*item_ids.values(), *unregistered_ids.values()])
-    existing_ids = {line.id for line in find_lines(session, audit, is_candidate)}
+    candidate_ids = [*item_ids.values(), *unregistered_ids.values()]
+    existing_ids = set(find_lines_by_id(session, audit, candidate_ids))
 
     new_item_ids = set(item_ids.values()) - existing_ids
     insert_item_lines(session, audit, is_any_of(ItemRow.id, new_item_ids), is_expected=False)
@@ -153,8 +152,7 @@ def record_entries(context: StoreContext, audit_id: UUID, batch: EntryBatch) -> 
     for entry in entries:
         if line_id := _get_line_id(entry, line_ids_by_tag, line_ids):
             line_ids[entry.id] = line_id
-    is_referenced = is_any_of(AuditLineRow.id, set(line_ids.values()))
-    lines = {line.id: line for line in find_lines(session, audit, is_referenced)}
+    lines = find_lines_by_id(session, audit, line_ids.values())
     accepted = {entry.id: entry for entry in entries if line_ids.get(entry.id) in lines}
 
     location_ids = fetch_location_names(context).keys()

@@ -11,7 +11,7 @@ from vitrine.audits.schemas import AuditLine, ItemSnapshot
 from vitrine.bulk import update_rows
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
-from vitrine.query_scopes import is_scoped_to
+from vitrine.query_scopes import is_scoped_to, select_by_keys
 
 LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
 
@@ -33,6 +33,14 @@ def find_lines(
 ) -> list[AuditLine]:
     statement = select(*LINE_COLUMNS).where(is_line_of(audit), *conditions)
     return [AuditLine.model_validate(row) for row in session.execute(statement).mappings()]
+
+
+def find_lines_by_id(
+    session: Session, audit: AuditRow, line_ids: Collection[UUID]
+) -> dict[UUID, AuditLine]:
+    lines = select(*LINE_COLUMNS).where(is_line_of(audit))
+    rows = session.execute(select_by_keys(lines, AuditLineRow.id, line_ids))
+    return {row.id: AuditLine.model_validate(row._asdict()) for row in rows}
 
 
 def insert_item_lines(

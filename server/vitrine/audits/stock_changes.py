@@ -6,11 +6,9 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from vitrine.audits.lines import find_lines, save_lines
-from vitrine.audits.models import AuditLineRow
+from vitrine.audits.lines import find_lines_by_id, save_lines
 from vitrine.audits.schemas import AuditLine, StockChange
 from vitrine.audits.service import find_open_audit
-from vitrine.database import is_any_of
 from vitrine.items.schemas import Item
 from vitrine.stores.access import StoreContext
 
@@ -37,7 +35,7 @@ def record_stock_changes(context: StoreContext, items_by_id: Mapping[UUID, Item 
     if audit is None:
         return
     changed_lines = []
-    for line in find_lines(context.session, audit, is_any_of(AuditLineRow.id, items_by_id)):
+    for line in find_lines_by_id(context.session, audit, items_by_id).values():
         stock_change = compute_stock_change(line, items_by_id[line.id])
         if stock_change != (line.stock_change, line.sold_qty):
             line.stock_change, line.sold_qty = stock_change
