@@ -17,8 +17,8 @@ import { STATUS_TONES } from '../components/ItemRow';
 import { ItemThumbnail } from '../components/ItemThumbnail';
 
 const PHOTO_SIZE = 104;
-// In the heading's type, a longer name would push the actions off a small screen.
-const MAX_LARGE_NAME_LENGTH = 40;
+// Beside the photo, a longer name would push the actions off a small screen.
+const MAX_INLINE_NAME_LENGTH = 40;
 
 function ItemPhoto({ item }: { item: Item }) {
   const navigation = useNavigation();
@@ -43,18 +43,18 @@ function ItemPhoto({ item }: { item: Item }) {
 
 export function ItemHeading({ item }: { item: Item }) {
   const locationName = useAppSelector(state => selectLocationName(state, item.locationId));
+  const isNameInline = item.name.length <= MAX_INLINE_NAME_LENGTH;
   const isSoldOut = item.status === 'sold' && item.quantity === 0;
   const quantity = !isSoldOut && formatInteger(item.quantity);
   return (
     <View style={styles.container}>
       <ItemPhoto item={item} />
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          variant={item.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'heading'}
-        >
-          {item.name}
-        </Text>
+        {isNameInline && (
+          <Text role="heading" variant="heading">
+            {item.name}
+          </Text>
+        )}
         <Text color="secondaryText">{joinDetails(formatMetal(item), item.colour)}</Text>
         <View style={styles.badges}>
           <Badge
@@ -64,6 +64,11 @@ export function ItemHeading({ item }: { item: Item }) {
           <Badge label={locationName} />
         </View>
       </View>
+      {!isNameInline && (
+        <Text role="heading" variant="title" style={styles.longName}>
+          {item.name}
+        </Text>
+      )}
     </View>
   );
 }
@@ -74,9 +79,12 @@ const styles = StyleSheet.create({
     marginTop: 4,
     marginBottom: 16,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: 16,
+    columnGap: 16,
+    rowGap: 12,
   },
+  longName: { width: '100%' },
   texts: { flex: 1, minHeight: PHOTO_SIZE, justifyContent: 'center', gap: 2 },
   badges: { marginTop: 6, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   zoomHint: { position: 'absolute', right: 6, bottom: 6, borderRadius: 999, padding: 5 },
