@@ -1,12 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-
-import { loadConfig, runBuild } from 'metro';
 
 import { handlePreviewRequest } from '../preview/server/routes';
-import { PROJECT_ROOT } from './python';
+import { buildBundle } from './buildBundle';
 
 export interface PreviewServer {
   url: string;
@@ -15,17 +12,7 @@ export interface PreviewServer {
 
 /** Builds the preview's bundle once, and serves it on a free port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const config = await loadConfig(
-    { config: path.join(PROJECT_ROOT, 'dev/metro.config.js') },
-    { reporter: { update: () => undefined } },
-  );
-  const { code } = await runBuild(config, {
-    entry: 'dev/preview/index.tsx',
-    platform: 'web',
-    dev: false,
-    minify: false,
-  });
-
+  const code = await buildBundle('dev/preview/index.tsx', 'web');
   const server = createServer((request, response) => {
     if (request.url?.startsWith('/preview')) {
       handlePreviewRequest(request, response);

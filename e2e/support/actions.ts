@@ -1,7 +1,7 @@
 /** What a user does on any screen. Controls are found by role and name. */
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Page } from '@playwright/test';
 
 import type { PreviewSettings } from '../../dev/preview/controls';
 import type { ApiUser } from './ApiUser';
@@ -35,11 +35,15 @@ export async function openApp(page: Page, apiUrl = process.env.API_URL) {
   await page.goto(`${process.env.PREVIEW_URL}?api=${apiUrl}`);
 }
 
-export async function signIn(page: Page, user: ApiUser) {
+export async function submitSignIn(page: Page, user: ApiUser) {
   await openApp(page, user.apiUrl);
   await getField(page, 'E-mail').fill(user.email);
   await getField(page, 'Password').fill(user.password);
   await pressButton(page, 'Sign in');
+}
+
+export async function signIn(page: Page, user: ApiUser) {
+  await submitSignIn(page, user);
   await expect(page.getByRole('heading', { name: 'Stock', exact: true })).toBeVisible();
 }
 
@@ -52,8 +56,7 @@ const CONTROL_KEYS: Record<string, object> = {
  * Sends the keystrokes of a reader in keyboard mode. Unlike `page.keyboard`, a reader does not wait
  * for the page to handle each key, so a busy page causes no pause in the input.
  */
-export async function typeReaderKeys(page: Page, keys: string) {
-  const session = await page.context().newCDPSession(page);
+export async function sendKeyEvents(session: CDPSession, keys: string) {
   const events = [...keys].flatMap(key =>
     (['keyDown', 'keyUp'] as const).map(type => ({
       type,
@@ -61,6 +64,11 @@ export async function typeReaderKeys(page: Page, keys: string) {
     })),
   );
   await Promise.all(events.map(event => session.send('Input.dispatchKeyEvent', event)));
+}
+
+export async function typeReaderKeys(page: Page, keys: string) {
+  const session = await page.context().newCDPSession(page);
+  await sendKeyEvents(session, keys);
   await session.detach();
 }
 
