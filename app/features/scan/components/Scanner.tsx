@@ -119,7 +119,9 @@ export function Scanner({
         <View style={[styles.footer, Boolean(sheet || footer) && styles.sheetArea]}>{footer}</View>
       </ColorsContext>
       {sheet}
-      <View style={styles.toastArea}>{isFocused && <Toast />}</View>
+      <ColorsContext value={OVERLAY_COLORS}>
+        <View style={styles.toastArea}>{isFocused && <Toast />}</View>
+      </ColorsContext>
       {isTyping && (
         <PromptDialog
           title="Type a tag"
