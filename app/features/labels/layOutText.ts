@@ -1,4 +1,4 @@
-import { wrapText } from '@app/features/audits/pdf/wrapText';
+import { wrapText } from '@app/features/documents/wrapText';
 
 import type { Box } from './labelFormats';
 

@@ -3,9 +3,8 @@
  * height is known before rendering and does not depend on the phone's fonts.
  */
 import { escapeHtml } from '@app/features/documents/escapeHtml';
+import { wrapText } from '@app/features/documents/wrapText';
 import { LIGHT_COLORS } from '@app/theme/colors';
-
-import { wrapText } from './wrapText';
 
 export const PAGE_WIDTH = 595;
 export const PAGE_HEIGHT = 842;

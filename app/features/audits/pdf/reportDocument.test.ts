@@ -7,7 +7,6 @@ import { buildAudit, buildLine } from '@dev/testing/factories';
 import { stackBlocks } from './drawing';
 import { buildReportDocument, getReportFileName } from './reportDocument';
 import { paginateSections } from './tables';
-import { wrapText } from './wrapText';
 
 const CLOSING = {
   status: 'closed',
@@ -85,25 +84,6 @@ it('places each row once, below a header, within the page height', () => {
           .filter(text => text !== 'header')
           .map(Number),
       ).toEqual(tables.flat());
-    }),
-    { seed: 1 },
-  );
-});
-
-it.each([
-  ['Signet ring', ['Signet ring']],
-  ['Rose gold eternity band', ['Rose gold', 'eternity', 'band']],
-  ['E28011700000020F', ['E28011700', '000020F']],
-  ['足金花丝镶嵌戒指', ['足金花丝镶', '嵌戒指']],
-  ['மோதிரம்', ['மோதிர', 'ம்']],
-])('wraps %s in 6 em', (text, expectedLines) => {
-  expect(wrapText(text, 6)).toEqual(expectedLines);
-});
-
-it('loses no character when it wraps', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary', maxLength: 120, size: 'max' }), text => {
-      expect(wrapText(text, 6).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
     }),
     { seed: 1 },
   );
