@@ -20,12 +20,12 @@ import {
   listMovableItemIds,
   type TrayEntry,
 } from '@app/domain/scanning/trayMoves';
+import { DestinationRows } from '@app/features/locations/components/DestinationRows';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems, selectLocations } from '@app/redux/selectors';
 import { useWorkspace } from '@app/sync/hooks';
 
-import { DestinationRows } from '../components/DestinationRows';
 import { ResultsSheet } from '../components/ResultsSheet';
 import { Scanner } from '../components/Scanner';
 import { TrayEntryRow } from '../components/TrayEntryRow';

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
-import { NewLocationDialog } from '@app/features/locations/components/NewLocationDialog';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocations } from '@app/redux/selectors';
 
+import { NewLocationDialog } from './NewLocationDialog';
+
 interface DestinationRowsProps {
   selectedId?: string;
-  onSelect: (locationId: string) => void;
+  onSelect: (locationId: string) => unknown;
 }
 
 /** A row for each location, and one that adds a location. */
