@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { Camera, type CameraDevice, useCameraDevice } from 'react-native-vision-camera';
 
 import type { BarcodeCameraProps } from '../types';
 import { useBarcodeOutput } from './useBarcodeOutput';
@@ -10,15 +10,14 @@ function subscribeToAppState(listener: () => void) {
   return () => subscription.remove();
 }
 
-export function BarcodeCamera({ isActive, isTorchOn, onFrame }: BarcodeCameraProps) {
-  const device = useCameraDevice('back');
+interface CameraSessionProps extends Omit<BarcodeCameraProps, 'isActive'> {
+  device: CameraDevice;
+}
+
+function CameraSession({ device, isTorchOn, onFrame }: CameraSessionProps) {
   const barcodeOutput = useBarcodeOutput(onFrame);
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const [isRunning, setIsRunning] = useState(false);
-
-  if (!device) {
-    return null;
-  }
 
   // CameraX rejects a torch mode while the session is stopped, and stopping turns the torch off.
   const canSetTorchMode = isRunning && device.hasTorch;
@@ -29,7 +28,7 @@ export function BarcodeCamera({ isActive, isTorchOn, onFrame }: BarcodeCameraPro
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[barcodeOutput]}
-      isActive={isActive && appState === 'active'}
+      isActive={appState === 'active'}
       torchMode={canSetTorchMode ? torchMode : undefined}
       orientationSource="interface"
       // Zoom enlarges a small label that must stay beyond the lens's minimum focus distance.
@@ -39,4 +38,13 @@ export function BarcodeCamera({ isActive, isTorchOn, onFrame }: BarcodeCameraPro
       onStopped={() => setIsRunning(false)}
     />
   );
+}
+
+/**
+ * Mounts a session only while `isActive`. On Android, configuring or closing a session unbinds
+ * every other one, so a session that stayed mounted below another scanner could never restart.
+ */
+export function BarcodeCamera({ isActive, ...sessionProps }: BarcodeCameraProps) {
+  const device = useCameraDevice('back');
+  return isActive && device ? <CameraSession device={device} {...sessionProps} /> : null;
 }
