@@ -16,7 +16,7 @@ export interface BarcodeCameraProps {
 export interface Camera {
   getPermission(): CameraPermission;
   requestPermission(): Promise<CameraPermission>;
-  /** Fills its parent. Renders nothing on a phone without a back camera. */
+  /** Fills its parent. Renders nothing unless `isActive`, or on a phone without a back camera. */
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
 }
 
@@ -30,6 +30,7 @@ export interface LocalFile {
 export type PhotoPickerResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
+/** A picked file is in `cache/`. */
 export interface Pickers {
   /** Returns a temporary JPEG. A PNG from the gallery, and on iOS a GIF, keeps its format. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<PhotoPickerResult>;

@@ -53,6 +53,12 @@ export function moveFile(sourcePath: string, path: FilePath): Promise<string> {
   });
 }
 
+/** Moves a picker's copy from the library's directory, where it would outlive sign-out. */
+export function movePickedFile(uri: string): Promise<string> {
+  const sourcePath = decodeFileUri(uri);
+  return moveFile(sourcePath, `cache/picked/${sourcePath.split('/').at(-1)}`);
+}
+
 export async function getByteCount(uri: string): Promise<number> {
   const { size } = await fs.stat(decodeFileUri(uri));
   return size;

@@ -6,6 +6,12 @@ import {
 
 import { pickPhoto } from './pickPhoto';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  exists: async (path: string) => path === '/a.jpg',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -16,12 +22,12 @@ const deniedCamera = { requestPermission: async () => 'denied' as const };
 
 beforeEach(() => jest.clearAllMocks());
 
-it('returns a photo from the camera', async () => {
+it('moves a photo from the camera into the app cache', async () => {
   jest.mocked(launchCamera).mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
 
   const result = await pickPhoto('camera', grantedCamera);
 
-  expect(result).toEqual({ status: 'picked', uri: 'file:///a.jpg' });
+  expect(result).toEqual({ status: 'picked', uri: 'file:///caches/vitrine/picked/a.jpg' });
 });
 
 it('does not launch the camera without permission', async () => {

@@ -1,6 +1,7 @@
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 
 import type { Camera, PhotoPickerResult } from '../types';
+import { movePickedFile } from './files';
 
 const MAX_PHOTO_SIDE_PX = 1600;
 
@@ -36,5 +37,5 @@ export async function pickPhoto(
   if (!uri) {
     throw new Error(`Photo source "${source}" failed: ${errorMessage ?? errorCode ?? 'no asset'}`);
   }
-  return { status: 'picked', uri };
+  return { status: 'picked', uri: await movePickedFile(uri) };
 }

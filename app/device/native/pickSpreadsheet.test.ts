@@ -2,7 +2,13 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
 import { pickSpreadsheet } from './pickSpreadsheet';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ stat: async () => ({ size: 42 }) }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  exists: async (path: string) => path === '/caches/spreadsheet',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+  stat: async () => ({ size: 42 }),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
@@ -27,7 +33,7 @@ it.each([
   pickMock.mockResolvedValue([{ uri: 'content://documents/1', name, type, size: null }]);
 
   expect(await pickSpreadsheet()).toEqual({
-    uri: 'file:///caches/spreadsheet',
+    uri: 'file:///caches/vitrine/picked/spreadsheet',
     name: expectedName,
     type: expectedType,
     byteCount: 42,

@@ -7,7 +7,7 @@ import {
 } from '@react-native-documents/picker';
 
 import type { Pickers } from '../types';
-import { getByteCount } from './files';
+import { getByteCount, movePickedFile } from './files';
 
 // Some document providers label a CSV file as plain text or as legacy Excel.
 const SPREADSHEET_TYPES = [types.csv, types.xlsx, types.xls, types.plainText].flat();
@@ -41,10 +41,11 @@ export const pickSpreadsheet: Pickers['pickSpreadsheet'] = async () => {
   if (copy.status === 'error') {
     throw new Error(`Copying ${pickedDocument.uri} failed: ${copy.copyError}`);
   }
+  const uri = await movePickedFile(copy.localUri);
   return {
-    uri: copy.localUri,
+    uri,
     name: pickedDocument.name ?? LOCAL_COPY_NAME,
     type: pickedDocument.type ?? 'application/octet-stream',
-    byteCount: await getByteCount(copy.localUri),
+    byteCount: await getByteCount(uri),
   };
 };
