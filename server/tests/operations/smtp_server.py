@@ -1,93 +1,95 @@
-"""Twisted's SMTP server on loopback: `python smtp_server.py CERTIFICATE_PATH`.
+"""A loopback SMTP server with real TLS. It implements only the commands that smtplib sends."""
 
-It writes a self-signed certificate for 127.0.0.1 to CERTIFICATE_PATH. Then it prints one JSON line
-with its ports, and one per received message.
-"""
-
-import json
-import sys
-from datetime import UTC, datetime, timedelta
-from ipaddress import ip_address
-from pathlib import Path
-
-from cryptography import x509
-from cryptography.hazmat.primitives import hashes
-from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
-from twisted.cred.checkers import InMemoryUsernamePasswordDatabaseDontUse
-from twisted.cred.portal import Portal
-from twisted.internet import defer, reactor, ssl
-from twisted.mail import imap4, smtp
+import ssl
+import subprocess
+from base64 import b64decode
+from contextlib import contextmanager, suppress
+from socketserver import StreamRequestHandler, TCPServer
+from threading import Thread
+from types import SimpleNamespace
 
 HOST = "127.0.0.1"
+ACCEPTED_CREDENTIALS = ("mail@example.com", "p@ss/word")
 
 
-class PrintedMessage:
-    def __init__(self, recipient, username):
-        self.record = {"recipient": recipient, "username": username, "lines": []}
-
-    def lineReceived(self, line):
-        self.record["lines"].append(line.decode())
-
-    def eomReceived(self):
-        print(json.dumps(self.record), flush=True)
-        return defer.succeed(None)
-
-
-class Delivery:
-    def __init__(self, username):
-        self.username = username
-
-    def receivedHeader(self, helo, origin, recipients):
-        return None
-
-    def validateFrom(self, helo, origin):
-        return origin
-
-    def validateTo(self, user):
-        return lambda: PrintedMessage(str(user), self.username)
+def create_tls_context(certificate_path):
+    """Write a self-signed certificate for `HOST`, and return a server context that presents it."""
+    key_path = certificate_path.with_suffix(".key")
+    command = ["openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes"]
+    names = ["-subj", "/CN=Test SMTP server", "-addext", f"subjectAltName=IP:{HOST}"]
+    subprocess.run([*command, *names, "-keyout", key_path, "-out", certificate_path], check=True)
+    tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    tls_context.load_cert_chain(certificate_path, key_path)
+    return tls_context
 
 
-class Realm:
-    def requestAvatar(self, username, mind, *interfaces):
-        return smtp.IMessageDelivery, Delivery(username.decode()), lambda: None
+class SmtpHandler(StreamRequestHandler):
+    username = None
+    recipient = None
+
+    def handle(self):
+        # A client that does not trust the certificate aborts the handshake.
+        with suppress(OSError):
+            if self.server.encryption == "tls":
+                self.start_tls()
+            self.send_reply("220 Ready")
+            while line := self.rfile.readline():
+                self.handle_command(*line.decode().split())
+        self.request.close()
+
+    def handle_command(self, command, *arguments):
+        match command.upper():
+            case "EHLO":
+                extensions = ["250-STARTTLS"] if self.server.encryption == "starttls" else []
+                self.send_reply(f"250-{HOST}", *extensions, "250 AUTH PLAIN")
+            case "STARTTLS":
+                self.send_reply("220 Ready")
+                self.start_tls()
+            case "AUTH":
+                _, self.username, password = b64decode(arguments[1]).decode().split("\0")
+                is_accepted = (self.username, password) == ACCEPTED_CREDENTIALS
+                self.send_reply("235 OK" if is_accepted else "535 Invalid credentials")
+            case "MAIL":
+                self.send_reply("250 OK")
+            case "RCPT":
+                self.recipient = arguments[0].partition(":")[2].strip("<>")
+                self.send_reply("250 OK")
+            case "DATA":
+                self.receive_message()
+            case "QUIT":
+                self.send_reply("221 Closing")
+
+    def receive_message(self):
+        self.send_reply("354 Start mail input")
+        lines = [line.decode().rstrip() for line in iter(self.rfile.__next__, b".\r\n")]
+        self.server.messages.append(
+            SimpleNamespace(recipient=self.recipient, username=self.username, lines=lines)
+        )
+        self.send_reply("250 OK")
+
+    def send_reply(self, *lines):
+        self.wfile.write("".join(f"{line}\r\n" for line in lines).encode())
+
+    def start_tls(self):
+        self.request = self.server.tls_context.wrap_socket(self.request, server_side=True)
+        self.setup()
 
 
-class ServerFactory(smtp.SMTPFactory):
-    def __init__(self, starttls_options=None):
-        checker = InMemoryUsernamePasswordDatabaseDontUse()
-        checker.addUser(b"mail@example.com", b"p@ss/word")
-        super().__init__(Portal(Realm(), [checker]))
-        self.starttls_options = starttls_options
-
-    def protocol(self):
-        server = smtp.ESMTP({b"PLAIN": imap4.PLAINCredentials}, self.starttls_options)
-        server.delivery = Delivery(None)
-        return server
+class SmtpServer(TCPServer):
+    def __init__(self, encryption, tls_context):
+        super().__init__((HOST, 0), SmtpHandler)
+        self.encryption = encryption
+        self.tls_context = tls_context
+        self.address = f"{HOST}:{self.server_address[1]}"
+        self.messages = []
 
 
-def create_tls_options(certificate_path):
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string("CN=Test SMTP server")
-    now = datetime.now(UTC)
-    certificate_pem = (
-        x509.CertificateBuilder(name, name, key.public_key(), 1, now, now + timedelta(days=1))
-        .add_extension(x509.SubjectAlternativeName([x509.IPAddress(ip_address(HOST))]), False)
-        .sign(key, hashes.SHA256())
-        .public_bytes(Encoding.PEM)
-    )
-    certificate_path.write_bytes(certificate_pem)
-    key_pem = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
-    return ssl.PrivateCertificate.loadPEM(certificate_pem + key_pem).options()
-
-
-if __name__ == "__main__":
-    tls_options = create_tls_options(Path(sys.argv[1]))
-    listeners = {
-        "plain": reactor.listenTCP(0, ServerFactory(), interface=HOST),
-        "starttls": reactor.listenTCP(0, ServerFactory(tls_options), interface=HOST),
-        "tls": reactor.listenSSL(0, ServerFactory(), tls_options, interface=HOST),
-    }
-    ports = {name: listener.getHost().port for name, listener in listeners.items()}
-    print(json.dumps(ports), flush=True)
-    reactor.run()
+@contextmanager
+def run_smtp_server(encryption, tls_context):
+    """Serve in a thread. `encryption` is "none", "starttls" or "tls"."""
+    with SmtpServer(encryption, tls_context) as server:
+        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.05}).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()

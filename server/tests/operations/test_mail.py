@@ -1,17 +1,13 @@
-import json
 import re
 import smtplib
 import ssl
-import subprocess
-import sys
 from email.message import EmailMessage
-from pathlib import Path
-from types import SimpleNamespace
 
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
+from tests.operations.smtp_server import create_tls_context, run_smtp_server
 from vitrine.mail import SmtpMailer
 from vitrine.main import create_app
 
@@ -19,23 +15,25 @@ CREDENTIALS = "mail%40example.com:p%40ss%2Fword@"
 
 
 @pytest.fixture(scope="module")
-def smtp_server(tmp_path_factory):
-    certificate_path = tmp_path_factory.mktemp("smtp") / "certificate.pem"
-    command = [sys.executable, Path(__file__).with_name("smtp_server.py"), certificate_path]
-    with subprocess.Popen(command, stdout=subprocess.PIPE) as process:
-        ports = json.loads(process.stdout.readline())
-        yield SimpleNamespace(
-            certificate_path=certificate_path,
-            get_url=lambda prefix, listener: f"{prefix}127.0.0.1:{ports[listener]}",
-            read_message=lambda: json.loads(process.stdout.readline()),
-        )
-        process.terminate()
+def certificate_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("smtp") / "certificate.pem"
+
+
+@pytest.fixture(scope="module")
+def tls_context(certificate_path):
+    return create_tls_context(certificate_path)
 
 
 @pytest.fixture
-def request_reset(settings, smtp_server, owner, monkeypatch):
+def smtp_server(encryption, tls_context):
+    with run_smtp_server(encryption, tls_context) as server:
+        yield server
+
+
+@pytest.fixture
+def request_reset(settings, certificate_path, owner, monkeypatch):
     """Return a function that requests a reset from an app that trusts the server's certificate."""
-    monkeypatch.setenv("SSL_CERT_FILE", str(smtp_server.certificate_path))
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
 
     def post_reset_request(smtp_url):
         app = create_app(settings.model_copy(update={"smtp_url": SecretStr(smtp_url)}))
@@ -46,26 +44,27 @@ def request_reset(settings, smtp_server, owner, monkeypatch):
 
 
 @pytest.mark.parametrize(
-    ("prefix", "listener", "expected_username"),
+    ("prefix", "encryption", "expected_username"),
     [
-        ("smtp://", "plain", None),
+        ("smtp://", "none", None),
         (f"smtp://{CREDENTIALS}", "starttls", "mail@example.com"),
         (f"smtps://{CREDENTIALS}", "tls", "mail@example.com"),
     ],
 )
 def test_reset_code_arrives_over_smtp(
-    smtp_server, request_reset, owner, caplog, prefix, listener, expected_username
+    smtp_server, request_reset, owner, caplog, prefix, expected_username
 ):
-    request_reset(smtp_server.get_url(prefix, listener))
+    request_reset(prefix + smtp_server.address)
 
     assert caplog.messages == []
-    message = smtp_server.read_message()
-    assert (message["recipient"], message["username"]) == (owner.email, expected_username)
-    assert any(re.fullmatch(r"\d{6}", line) for line in message["lines"])
+    [message] = smtp_server.messages
+    assert (message.recipient, message.username) == (owner.email, expected_username)
+    assert any(re.fullmatch(r"\d{6}", line) for line in message.lines)
 
 
+@pytest.mark.parametrize("encryption", ["tls"])
 def test_refused_login_is_logged_without_the_password(smtp_server, request_reset, caplog):
-    response = request_reset(smtp_server.get_url("smtps://mail:wrong-password@", "tls"))
+    response = request_reset(f"smtps://mail:wrong-password@{smtp_server.address}")
 
     assert response.status_code == 204
     assert "SMTPAuthenticationError" in caplog.text
@@ -73,17 +72,15 @@ def test_refused_login_is_logged_without_the_password(smtp_server, request_reset
 
 
 @pytest.mark.parametrize(
-    ("scheme", "listener", "expected_error"),
+    ("scheme", "encryption", "expected_error"),
     [
-        ("smtp", "plain", smtplib.SMTPNotSupportedError),
+        ("smtp", "none", smtplib.SMTPNotSupportedError),
         ("smtp", "starttls", ssl.SSLCertVerificationError),
         ("smtps", "tls", ssl.SSLCertVerificationError),
     ],
 )
-def test_credentials_are_not_sent_without_verified_tls(
-    smtp_server, scheme, listener, expected_error
-):
-    mailer = SmtpMailer(smtp_server.get_url(f"{scheme}://{CREDENTIALS}", listener))
+def test_credentials_are_not_sent_without_verified_tls(smtp_server, scheme, expected_error):
+    mailer = SmtpMailer(f"{scheme}://{CREDENTIALS}{smtp_server.address}")
 
     with pytest.raises(expected_error):
         mailer.send_message(EmailMessage())
