@@ -80,6 +80,7 @@ export class FakeApi {
       id,
       query: searchParams,
       getBody: () => JSON.parse(bodyText),
+      hasSucceeded: key => (this.responsesByKey.get(key)?.[0] ?? Infinity) < 400,
       get user() {
         return accounts.authenticateToken(request.headers.authorization);
       },

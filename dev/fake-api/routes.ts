@@ -16,6 +16,7 @@ export interface FakeRequest {
   id: string;
   query: URLSearchParams;
   getBody<Body>(): Body;
+  hasSucceeded(idempotencyKey: string): boolean;
 }
 
 export type RouteHandler = (request: FakeRequest) => unknown;
@@ -69,6 +70,11 @@ export const ROUTES: Record<string, RouteHandler> = {
     updateStore(owner.store, { inviteCode: generateInviteCode() }),
   'GET /stores/:storeId/changes': ({ member, query }) =>
     member.store.getChangePage(member.user, query.get('cursor')),
+  'POST /stores/:storeId/cancellations': ({ member, getBody, hasSucceeded }) => ({
+    appliedIds: getBody<api.CancellationRequest>().mutationIds.filter(
+      id => member.store.receivedEntryIds.has(id) || hasSucceeded(id),
+    ),
+  }),
 
   'GET /stores/:storeId/members': ({ member }) => createPage(member.store.data.members),
   'PATCH /stores/:storeId/members/:id': ({ owner, id, getBody }) =>

@@ -126,6 +126,7 @@ EXAMPLES = {
         OWNER, path=CLOSED_AUDIT, json={"selections": [SELECTION | LOCATION]}
     ),
     "list_changes": Example(MEMBER),
+    "cancel_mutations": Example(MEMBER, json={"mutationIds": ["1" * 32], "auditId": "{audit_id}"}),
     "create_import": Example(OWNER, file={"name": "stock.csv", "content": STOCK_CSV}),
     "update_import": Example(OWNER, json=IMPORT_OPTIONS),
     "commit_import": Example(OWNER, json={"skipInvalidRows": False}),
