@@ -23,6 +23,8 @@ export interface PersistedReplica {
   clockOffsetMs: number;
   lastSyncedAt: string | null;
   mutationQueue: Mutation[];
+  /** Queued mutations that got an error, until the server says whether it has applied them. */
+  unconfirmedRejections: RejectedMutation[];
   rejectedMutations: RejectedMutation[];
   photoQueue: QueuedPhoto[];
 }
@@ -32,11 +34,13 @@ export interface ReplicaState extends PersistedReplica {
   optimisticState: StoreData | null;
 }
 
-const EMPTY_CACHE = { serverState: null, optimisticState: null, cursor: null, lastSyncedAt: null };
+export const EMPTY_CACHE = { serverState: null, cursor: null, lastSyncedAt: null };
 const INITIAL_STATE: ReplicaState = {
   ...EMPTY_CACHE,
+  optimisticState: null,
   clockOffsetMs: 0,
   mutationQueue: [],
+  unconfirmedRejections: [],
   rejectedMutations: [],
   photoQueue: [],
 };
@@ -57,6 +61,8 @@ interface CompletedPull {
 export const mutationsQueued = createAction<QueueChange>('replica/mutationsQueued');
 /** Reverts `mutationsQueued` when the queue could not be stored. */
 export const mutationsWithdrawn = createAction<QueueChange>('replica/mutationsWithdrawn');
+export const rejectionsReceived = createAction<RejectedMutation[]>('replica/rejectionsReceived');
+/** Settles `unconfirmedRejections`. The payload has those that the server has not applied. */
 export const mutationsRejected = createAction<RejectedMutation[]>('replica/mutationsRejected');
 export const rejectionsDiscarded = createAction<RejectedMutation[]>('replica/rejectionsDiscarded');
 export const pullCompleted = createAction<CompletedPull>('replica/pullCompleted');
@@ -110,11 +116,15 @@ export function createReplicaReducer(author: Author): Reducer<ReplicaState> {
         rejectedMutations: state.rejectedMutations.concat(action.payload.replacedRejections),
       });
     }
+    if (rejectionsReceived.match(action)) {
+      return { ...state, unconfirmedRejections: action.payload };
+    }
     if (mutationsRejected.match(action)) {
       const ids = action.payload.map(({ mutation }) => mutation.id);
       return replayQueue({
         ...state,
         mutationQueue: omitMutations(state.mutationQueue, ids),
+        unconfirmedRejections: [],
         rejectedMutations: state.rejectedMutations.concat(action.payload),
       });
     }
@@ -140,7 +150,7 @@ export function createReplicaReducer(author: Author): Reducer<ReplicaState> {
       return { ...state, cursor: null };
     }
     if (cacheCleared.match(action)) {
-      return { ...state, ...EMPTY_CACHE };
+      return { ...state, ...EMPTY_CACHE, optimisticState: null };
     }
 
     const photoQueue = photoQueueSlice.reducer(state.photoQueue, action);

@@ -12,8 +12,9 @@ import type { Author } from '@app/domain/applyMutations';
 import { UserFacingError } from '@app/domain/errors';
 
 import { PartStorage } from './persistence/PartStorage';
+import { CACHE_PART_PREFIXES } from './persistence/replicaParts';
 import { ReplicaStorage } from './persistence/ReplicaStorage';
-import { createReplicaReducer, type ReplicaState } from './replicaSlice';
+import { cacheCleared, createReplicaReducer, type ReplicaState } from './replicaSlice';
 import { type StockQuery, stockQuerySlice } from './stockQuerySlice';
 import { type SyncStatus, syncStatusChanged, syncStatusSlice } from './syncStatusSlice';
 
@@ -30,10 +31,17 @@ export type AppStore = Store<RootState>;
 
 export interface PersistentStore {
   store: AppStore;
-  /** Resolves once the current state is stored. Rejects with a `UserFacingError` if it is not. */
-  saveState(): Promise<void>;
-  /** Stops storing later changes. */
-  stopSaving(): void;
+  /**
+   * Resolves once the current state is stored. Otherwise it calls `rollBack`, before any other
+   * write can store that state, and rejects with a `UserFacingError`.
+   */
+  saveState(rollBack?: () => void): Promise<void>;
+  /** Attempts a last write. From this call on, `saveState` rejects. */
+  stopSaving(): Promise<void>;
+  /** Stops saving, and erases what can be downloaded again, also if writes fail. */
+  eraseStoredCache(): Promise<void>;
+  /** Stops saving, and erases the queues too. */
+  eraseStoredState(): Promise<void>;
 }
 
 /** Opens the Redux store kept under `keyPrefix`. If that cannot be read, rejects and changes nothing. */
@@ -42,10 +50,8 @@ export async function openPersistentStore(
   keyPrefix: string,
   author: Author,
 ): Promise<PersistentStore> {
-  const replicaStorage: ReplicaStorage = new ReplicaStorage(
-    new PartStorage(storage, keyPrefix),
-    hasStorageFailed => store.dispatch(syncStatusChanged({ hasStorageFailed })),
-  );
+  const partStorage = new PartStorage(storage, keyPrefix);
+  const replicaStorage = new ReplicaStorage(partStorage);
 
   let isReadable = false;
   const config: PersistConfig<ReplicaState> & { deserialize: false } = {
@@ -83,17 +89,40 @@ export async function openPersistentStore(
   if (!isReadable) {
     throw new Error(`The replica under ${keyPrefix} cannot be read`);
   }
-  replicaStorage.allowWrites();
+  replicaStorage.startWriting({
+    flushReplica: persistor.flush,
+    onWriteSettled: hasStorageFailed => store.dispatch(syncStatusChanged({ hasStorageFailed })),
+  });
 
-  async function saveState(): Promise<void> {
-    // `flush` resolves even if its write fails; `writeChanges` then tries once more and rejects.
-    await persistor.flush();
-    await replicaStorage.writeChanges().catch(() => {
+  let isStopped = false;
+
+  async function saveState(rollBack?: () => void): Promise<void> {
+    if (isStopped) {
+      rollBack?.();
+      throw new UserFacingError('This wasn’t saved, because the store is no longer open.');
+    }
+    await replicaStorage.saveReplica(rollBack).catch(() => {
       throw new UserFacingError(
         'This couldn’t be saved on the phone. Free some space and try again.',
       );
     });
   }
 
-  return { store, saveState, stopSaving: persistor.pause };
+  function stopSaving(): Promise<void> {
+    isStopped = true;
+    return replicaStorage.stopWriting();
+  }
+
+  async function eraseStoredCache(): Promise<void> {
+    store.dispatch(cacheCleared());
+    await stopSaving();
+    await partStorage.eraseParts(CACHE_PART_PREFIXES);
+  }
+
+  async function eraseStoredState(): Promise<void> {
+    await stopSaving();
+    await replicaStorage.removeItem();
+  }
+
+  return { store, saveState, stopSaving, eraseStoredCache, eraseStoredState };
 }

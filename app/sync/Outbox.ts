@@ -2,32 +2,42 @@ import { v4 as uuidv4 } from 'uuid';
 
 import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/mutations';
 import { mutationsQueued, mutationsWithdrawn } from '@app/redux/replicaSlice';
+import type { PersistentStore } from '@app/redux/store';
 
-import type { SyncContext } from './SyncContext';
+/** A refused mutation that is queued again keeps its `occurredAt` and gets a new id. */
+function createMutations(drafts: (MutationDraft | Mutation)[], occurredAt: string): Mutation[] {
+  const newIdsByOldId = new Map<string, string>();
+  return drafts.map(draft => {
+    const mutation = { occurredAt, ...draft, id: uuidv4() };
+    if ('id' in draft) {
+      newIdsByOldId.set(draft.id, mutation.id);
+    }
+    if (mutation.type === 'recordAuditEntry' && mutation.entry.kind === 'undo') {
+      const { entryId } = mutation.entry;
+      mutation.entry = { kind: 'undo', entryId: newIdsByOldId.get(entryId) ?? entryId };
+    }
+    return mutation;
+  });
+}
 
 /** Adds mutations to the queue, and releases them for sending once they are stored. */
 export class Outbox {
   private readonly unstoredIds = new Set<string>();
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(private readonly context: PersistentStore) {}
 
   async queueMutations(
     drafts: MutationDraft[],
     replacedRejections: RejectedMutation[],
   ): Promise<Mutation[]> {
     const { store, saveState } = this.context;
-    const occurredAt = this.getOccurredAt();
-    // A refused mutation that is queued again keeps its `occurredAt` and gets a new id.
-    const mutations = drafts.map(draft => ({ occurredAt, ...draft, id: uuidv4() }));
+    const mutations = createMutations(drafts, this.getOccurredAt());
 
     mutations.forEach(({ id }) => this.unstoredIds.add(id));
     store.dispatch(mutationsQueued({ mutations, replacedRejections }));
     try {
-      await saveState();
+      await saveState(() => store.dispatch(mutationsWithdrawn({ mutations, replacedRejections })));
       return mutations;
-    } catch (error) {
-      store.dispatch(mutationsWithdrawn({ mutations, replacedRejections }));
-      throw error;
     } finally {
       mutations.forEach(({ id }) => this.unstoredIds.delete(id));
     }

@@ -13,7 +13,9 @@ import {
   type QueuedPhoto,
 } from '@app/redux/photoQueueSlice';
 
+import { cancelMutations } from './cancelMutations';
 import { RefusalDetector } from './RefusalDetector';
+import { requireApiResponse } from './requireApiResponse';
 import type { SyncContext } from './SyncContext';
 
 const PHOTO_SIZES = ['thumbnail', 'full'] as const;
@@ -22,9 +24,10 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 /** Uploads photos from their own queue, so that they hold up no scan, and caches downloaded ones. */
 export class PhotoSync {
   readonly directory: FilePath;
-  readonly downloadDirectory: FilePath;
+  private readonly downloadDirectory: FilePath;
   private readonly downloads = new Map<FilePath, Promise<string>>();
   private readonly refusalDetector = new RefusalDetector();
+  private areDownloadsErased = false;
 
   constructor(
     private readonly context: SyncContext,
@@ -47,7 +50,17 @@ export class PhotoSync {
     store.dispatch(
       photoQueued({ id, itemId, path: sourceUri ? path : null, rejectionMessage: null }),
     );
-    await (replacedPhoto ? this.removeQueuedPhoto(replacedPhoto) : saveState());
+    try {
+      await saveState(() =>
+        store.dispatch(replacedPhoto ? photoQueued(replacedPhoto) : photoDequeued(id)),
+      );
+    } catch (error) {
+      await device.files.deletePath(path);
+      throw error;
+    }
+    if (replacedPhoto?.path) {
+      await device.files.deletePath(replacedPhoto.path);
+    }
   }
 
   async removeQueuedPhoto(photo: QueuedPhoto): Promise<void> {
@@ -74,17 +87,28 @@ export class PhotoSync {
         headers: createAuthorizationHeader(getToken()),
         timeoutMs: TRANSFER_TIMEOUT_MS,
       };
-      download = device.files
-        .downloadFile(request, path)
-        .finally(() => this.downloads.delete(path));
+      download = device.files.downloadFile(request, path).finally(() => {
+        this.downloads.delete(path);
+        return this.discardLateDownload(path);
+      });
       this.downloads.set(path, download);
     }
     return download;
   }
 
+  /** Also erases, once they finish, the downloads that are still running. */
+  eraseDownloads(): Promise<void> {
+    this.areDownloadsErased = true;
+    return this.context.device.files.deletePath(this.downloadDirectory);
+  }
+
   /** Sends the photos whose items the server has, and drops those whose items are gone. */
   async sendQueuedPhotos(): Promise<void> {
     const { store } = this.context;
+    // The first sync cycle after reconnecting calls this again.
+    if (!store.getState().syncStatus.isDeviceConnected) {
+      return;
+    }
     for (const photo of store.getState().replica.photoQueue) {
       const { serverState } = store.getState().replica;
       if (!serverState || photo.rejectionMessage || this.isItemUnsent(photo.itemId)) {
@@ -95,6 +119,12 @@ export class PhotoSync {
       } else {
         await this.removeQueuedPhoto(photo);
       }
+    }
+  }
+
+  private async discardLateDownload(path: FilePath): Promise<void> {
+    if (this.areDownloadsErased) {
+      await this.context.device.files.deletePath(path);
     }
   }
 
@@ -118,11 +148,14 @@ export class PhotoSync {
     try {
       await this.sendPhoto(photo, uri);
     } catch (error) {
-      if (error instanceof ApiError && this.refusalDetector.isRefusal(photo.id, error)) {
+      if (!(error instanceof ApiError && this.refusalDetector.isRefusal(photo.id, error))) {
+        throw error;
+      }
+      const appliedIds = await cancelMutations(this.context, { mutationIds: [photo.id] });
+      if (appliedIds.length === 0) {
         store.dispatch(photoRejected({ id: photo.id, message: error.message }));
         return;
       }
-      throw error;
     }
     // The queued photo stays on screen until the item has its new `photoUrl`.
     await this.pullChanges();
@@ -137,7 +170,7 @@ export class PhotoSync {
       path: { item_id: photo.itemId },
     };
     if (!uri) {
-      await deletePhoto(options);
+      requireApiResponse(await deletePhoto(options));
       return;
     }
     const upload = await createUploadOptions(device.files, {
@@ -145,9 +178,12 @@ export class PhotoSync {
       name: 'photo.jpg',
       type: 'image/jpeg',
     });
-    const { photoUrl } = (await uploadPhoto({ ...options, ...upload })).data;
+    const { photoUrl } = requireApiResponse(await uploadPhoto({ ...options, ...upload })).data;
     for (const size of PHOTO_SIZES) {
-      await device.files.copyFile(uri, this.getDownloadPath(photoUrl!, size));
+      const path = this.getDownloadPath(photoUrl!, size);
+      // On a full phone the copy fails, and the photo is downloaded when it is next shown.
+      await device.files.copyFile(uri, path).catch(() => undefined);
+      await this.discardLateDownload(path);
     }
   }
 

@@ -2,7 +2,7 @@ import type { ApiError } from '@app/api/errors';
 
 const MAX_SERVER_ERROR_COUNT = 3;
 
-/** Decides whether a failed request of a queue is refused for good or should be sent again. */
+/** Decides whether a failed request of a queue should be cancelled or sent again. */
 export class RefusalDetector {
   private failingRequestId: string | null = null;
   private serverErrorCount = 0;
@@ -13,7 +13,8 @@ export class RefusalDetector {
       return false;
     }
     if (error.status < 500) {
-      return true;
+      // `not_a_member` concerns the whole queue, and the workspace handles it.
+      return error.code !== 'not_a_member';
     }
     this.serverErrorCount = requestId === this.failingRequestId ? this.serverErrorCount + 1 : 1;
     this.failingRequestId = requestId;

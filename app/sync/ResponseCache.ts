@@ -53,7 +53,7 @@ export class ResponseCache {
   }
 
   private async readValue<T>(name: string): Promise<T | undefined> {
-    const parts = await new PartStorage(this.storage, `${this.keyPrefix}/${name}`).readParts();
+    const { parts } = await new PartStorage(this.storage, `${this.keyPrefix}/${name}`).readParts();
     return parts.get('value') as T | undefined;
   }
 

@@ -16,6 +16,7 @@ import {
   type Credentials,
   deleteCredentials,
   readStoredSession,
+  replaceCredentials,
   writeCredentials,
   writeServerUrl,
 } from './storedSession';
@@ -68,7 +69,8 @@ export class Session {
 
   /** Continues as the user of the last launch. Needs no network. */
   async restoreSession(): Promise<void> {
-    await this.changeState(async () => {
+    await this.changeState(async workspace => {
+      await workspace?.context.stopSaving();
       const { serverUrl, credentials } = await readStoredSession(this.device);
       this.serverUrl = serverUrl ?? this.serverUrl;
       this.account = credentials && this.createAccount(credentials);
@@ -86,7 +88,7 @@ export class Session {
   }
 
   async signIn({ token, user }: Authentication): Promise<void> {
-    await writeCredentials(this.device, { user, token, tokenReceivedAt: Date.now() });
+    await replaceCredentials(this.device, { user, token, tokenReceivedAt: Date.now() });
     await this.restoreSession();
   }
 
@@ -117,7 +119,9 @@ export class Session {
   async signOut({ wasTokenRefused = false } = {}): Promise<void> {
     this.account = null;
     await this.changeState(async workspace => {
-      await Promise.all([deleteCredentials(this.device), workspace?.eraseCache()]);
+      // In this order, an interrupted sign-out never leaves a cache that nobody will erase.
+      await workspace?.eraseCache();
+      await deleteCredentials(this.device);
       return { phase: 'signedOut', wasTokenRefused };
     });
   }
@@ -130,14 +134,17 @@ export class Session {
     const user = { ...this.account.credentials.user, storeId: null };
     await this.changeState(async workspace => {
       await workspace?.eraseAllData();
-      await this.updateCredentials(() => ({ user }));
+      // If this write fails, the next launch gets `not_a_member` again.
+      await this.updateCredentials(() => ({ user })).catch(() => undefined);
       return { phase: 'withoutStore', wasMember: true };
     });
   }
 
   /** Stops all background work. */
   stopSession(): void {
-    this.getWorkspace()?.stopSyncing();
+    const workspace = this.getWorkspace();
+    workspace?.stopSyncing();
+    workspace?.context.stopSaving();
   }
 
   private getWorkspace(): Workspace | null {
@@ -224,12 +231,14 @@ export class Session {
   }
 
   private async renewTokenIfDue(account: Account): Promise<void> {
-    if (Math.abs(Date.now() - account.credentials.tokenReceivedAt) < TOKEN_RENEWAL_INTERVAL_MS) {
+    const { token, tokenReceivedAt } = account.credentials;
+    if (Math.abs(Date.now() - tokenReceivedAt) < TOKEN_RENEWAL_INTERVAL_MS) {
       return;
     }
     try {
       const { data } = await refreshToken({ client: account.client });
-      if (account === this.account) {
+      // A password change in the meantime has revoked the renewed token too.
+      if (account === this.account && account.credentials.token === token) {
         await this.replaceToken(data.token);
       }
     } catch {

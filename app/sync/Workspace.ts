@@ -4,8 +4,6 @@ import type { ApiClient } from '@app/api/client';
 import { ApiError, hasErrorCode } from '@app/api/errors';
 import type { Author } from '@app/domain/applyMutations';
 import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/mutations';
-import { removeKeys } from '@app/redux/persistence/PartStorage';
-import { cacheCleared } from '@app/redux/replicaSlice';
 import type { AppStore } from '@app/redux/store';
 import { syncStatusChanged } from '@app/redux/syncStatusSlice';
 
@@ -110,29 +108,30 @@ export class Workspace {
   }
 
   stopSyncing(): void {
+    this.cycle.stop();
     this.syncLoop.stop();
     this.photoLoop.stop();
     this.unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
   }
 
-  /** Erases what can be downloaded again. Queued and refused changes and their photos stay. */
+  /**
+   * Erases what can be downloaded or generated again. Queued and refused changes and their photos
+   * stay. A part that cannot be erased stops neither the other parts nor the sign-out.
+   */
   async eraseCache(): Promise<void> {
-    this.store.dispatch(cacheCleared());
-    const savedState = this.context.saveState();
-    // A pull that is still running must not store the data again.
-    this.context.stopSaving();
-    await Promise.all([
-      savedState,
+    await Promise.allSettled([
+      // Reports, labels and exports.
+      this.context.device.files.deletePath('cache/'),
+      this.photos.eraseDownloads(),
       this.responseCache.eraseAndClose(),
-      this.context.device.files.deletePath(this.photos.downloadDirectory),
+      this.context.eraseStoredCache(),
     ]);
   }
 
   async eraseAllData(): Promise<void> {
-    const { device, storageKey } = this.context;
     await this.eraseCache();
-    await removeKeys(device.storage, key => key.startsWith(storageKey));
-    await device.files.deletePath(this.photos.directory);
+    await this.context.eraseStoredState();
+    await this.context.device.files.deletePath(this.photos.directory);
   }
 
   private async runCycle(): Promise<void> {

@@ -2,6 +2,8 @@ import type { ApiClient } from '@app/api/client';
 import * as api from '@app/api/generated';
 import type { AuditEntryMutation, Mutation, RejectedMutation } from '@app/domain/mutations';
 
+import { requireApiResponse } from './requireApiResponse';
+
 const MAX_ENTRIES_PER_REQUEST = 500;
 
 /** The mutations that one request carries. */
@@ -45,12 +47,13 @@ async function pushAuditEntries(
   client: ApiClient,
   batch: AuditEntryBatch,
 ): Promise<RejectedMutation[]> {
-  const { data } = await api.recordAuditEntries({
+  const response = await api.recordAuditEntries({
     client,
     path: { audit_id: batch[0].auditId },
     body: { scans: batch.map(toApiEntry) },
   });
-  const messagesById = new Map(data.rejectedEntries.map(({ id, message }) => [id, message]));
+  const { rejectedEntries } = requireApiResponse(response).data;
+  const messagesById = new Map(rejectedEntries.map(({ id, message }) => [id, message]));
   return batch.flatMap(mutation => {
     const message = messagesById.get(mutation.id);
     return message ? [{ mutation, message }] : [];
@@ -61,7 +64,7 @@ function pushMutation(
   client: ApiClient,
   storeId: string,
   mutation: Exclude<Mutation, AuditEntryMutation>,
-): Promise<unknown> {
+): Promise<{ status: number; data: unknown }> {
   const { occurredAt } = mutation;
   const options = {
     client,
@@ -79,8 +82,10 @@ function pushMutation(
         ...options,
         body: { id: mutation.locationId, name: mutation.name },
       });
-    case 'createItem':
-      return api.createItem({ ...options, body: { ...mutation.item, occurredAt } });
+    case 'createItem': {
+      const { item, reason } = mutation;
+      return api.createItem({ ...options, body: { ...item, reason, occurredAt } });
+    }
     case 'updateItem': {
       const { itemId, changes, baseValues, reason } = mutation;
       const body = { changes, baseValues, reason, occurredAt };
@@ -109,6 +114,6 @@ export async function pushBatch(
   if (isAuditEntryBatch(batch)) {
     return pushAuditEntries(client, batch);
   }
-  await pushMutation(client, storeId, batch[0]);
+  requireApiResponse(await pushMutation(client, storeId, batch[0]));
   return [];
 }

@@ -39,6 +39,19 @@ export async function writeCredentials(device: Device, credentials: Credentials)
   await device.storage.setMany({ [ACCOUNT_KEY]: JSON.stringify(account) });
 }
 
+/** Like `writeCredentials`, but an interruption never pairs the token with another user's account. */
+export async function replaceCredentials(device: Device, credentials: Credentials): Promise<void> {
+  await device.storage.removeMany([ACCOUNT_KEY]);
+  await writeCredentials(device, credentials);
+}
+
+/** Either deletion signs the user out. On a full phone, SQLite may refuse even a deletion. */
 export async function deleteCredentials(device: Device): Promise<void> {
-  await Promise.all([device.tokenStorage.deleteToken(), device.storage.removeMany([ACCOUNT_KEY])]);
+  const results = await Promise.allSettled([
+    device.tokenStorage.deleteToken(),
+    device.storage.removeMany([ACCOUNT_KEY]),
+  ]);
+  if (results.every(({ status }) => status === 'rejected')) {
+    throw new Error(`Neither the token nor the key ${ACCOUNT_KEY} could be deleted`);
+  }
 }

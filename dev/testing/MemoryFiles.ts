@@ -35,7 +35,7 @@ export class MemoryFiles implements Files {
 
   async deletePath(path: FilePath): Promise<void> {
     [...this.contents.keys()]
-      .filter(candidate => `${candidate}/`.startsWith(`${path}/`))
+      .filter(candidate => `${candidate}/`.startsWith(path.replace(/\/?$/, '/')))
       .forEach(candidate => this.contents.delete(candidate));
   }
 

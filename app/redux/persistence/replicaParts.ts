@@ -2,8 +2,8 @@
 import { type Bucket, type Buckets, EMPTY_BUCKET, EMPTY_BUCKETS } from '@app/domain/buckets';
 import type { StoreData } from '@app/domain/storeData';
 
-import type { PersistedReplica } from '../replicaSlice';
-import { splitIntoChunks } from './PartStorage';
+import { EMPTY_CACHE, type PersistedReplica } from '../replicaSlice';
+import { splitIntoChunks, type StoredParts } from './PartStorage';
 
 export type Parts = Map<string, unknown>;
 
@@ -11,6 +11,9 @@ type Header = Omit<PersistedReplica, 'serverState' | 'mutationQueue' | 'rejected
 type StoreHeader = Omit<StoreData, 'items' | 'auditLines'>;
 
 const LIST_CHUNK_SIZE = 100;
+
+/** The name prefixes of the parts that can be downloaded again. */
+export const CACHE_PART_PREFIXES = ['storeHeader', 'syncedAuditIds', 'items/', 'lines/'];
 
 function addList(parts: Parts, name: string, values: readonly unknown[]): void {
   splitIntoChunks(values, LIST_CHUNK_SIZE).forEach((chunk, index) =>
@@ -63,11 +66,19 @@ function joinStoreData(parts: Parts): StoreData {
   };
 }
 
-export function joinReplica(parts: Parts): PersistedReplica {
+/** Omits a cache that has a damaged part, so that it is downloaded again. Throws for other damage. */
+export function joinReplica({ parts, damagedNames }: StoredParts): PersistedReplica {
+  const lostName = damagedNames.find(
+    name => !CACHE_PART_PREFIXES.some(prefix => name.startsWith(prefix)),
+  );
+  if (lostName) {
+    throw new Error(`The replica's part ${lostName} is damaged`);
+  }
+  const hasCache = parts.has('storeHeader') && damagedNames.length === 0;
   return {
     ...(parts.get('header') as Header),
     mutationQueue: readList(parts, 'mutationQueue'),
     rejectedMutations: readList(parts, 'rejectedMutations'),
-    serverState: parts.has('storeHeader') ? joinStoreData(parts) : null,
+    ...(hasCache ? { serverState: joinStoreData(parts) } : EMPTY_CACHE),
   };
 }

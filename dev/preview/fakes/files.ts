@@ -48,7 +48,7 @@ export const files: Files = {
   async deletePath(path) {
     const allPaths = await keys<string>(fileStore);
     await delMany(
-      allPaths.filter(candidate => `${candidate}/`.startsWith(`${path}/`)),
+      allPaths.filter(candidate => `${candidate}/`.startsWith(path.replace(/\/?$/, '/'))),
       fileStore,
     );
   },

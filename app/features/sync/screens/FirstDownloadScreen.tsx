@@ -1,17 +1,31 @@
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
+import { ProgressBar } from '@app/components/ProgressBar';
 import { StandaloneScreen } from '@app/components/screen/StandaloneScreen';
 import { Spinner } from '@app/components/Spinner';
-import { formatCount } from '@app/domain/format';
+import { formatCount, formatInteger } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectIsOffline } from '@app/redux/selectors';
+import type { DownloadProgress } from '@app/redux/syncStatusSlice';
 import { useSession, useWorkspace } from '@app/sync/hooks';
+
+function describeProgress({ received, total }: DownloadProgress): string {
+  const items = `${formatInteger(received.itemCount)} of ${formatCount(total.itemCount, 'item')}`;
+  const areOnlyAuditsLeft =
+    received.itemCount === total.itemCount && received.auditLineCount < total.auditLineCount;
+  return areOnlyAuditsLeft ? `${items}. Now the audits…` : items;
+}
+
+function computeFraction({ received, total }: DownloadProgress): number {
+  const totalCount = total.itemCount + total.auditLineCount;
+  return (received.itemCount + received.auditLineCount) / Math.max(totalCount, 1);
+}
 
 export function FirstDownloadScreen() {
   const session = useSession();
   const workspace = useWorkspace();
   const isOffline = useAppSelector(selectIsOffline);
-  const itemCount = useAppSelector(state => state.syncStatus.downloadedItemCount);
+  const progress = useAppSelector(state => state.syncStatus.downloadProgress);
 
   return (
     <StandaloneScreen>
@@ -29,9 +43,13 @@ export function FirstDownloadScreen() {
         <EmptyState
           icon="cloud-download-outline"
           title="Downloading your store"
-          message={itemCount > 0 ? `${formatCount(itemCount, 'item')} so far` : 'One moment…'}
+          message={progress ? describeProgress(progress) : 'One moment…'}
         >
-          <Spinner />
+          {progress ? (
+            <ProgressBar label="Downloaded" fraction={computeFraction(progress)} />
+          ) : (
+            <Spinner />
+          )}
         </EmptyState>
       )}
     </StandaloneScreen>
