@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Badge, type BadgeTone } from './Badge';
 import { ChoiceRow } from './ChoiceRow';
 import { Icon } from './Icon';
 import { Sheet } from './overlays/Sheet';
@@ -15,6 +16,8 @@ interface SelectRowProps<Value> extends Omit<RowProps, 'value' | 'onPress' | 'tr
   options: readonly SelectOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shows the selected option as a badge. */
+  badgeTone?: BadgeTone;
   /** A last row in the sheet, such as one that adds an option. */
   sheetAction?: { label: string; onPress: () => void };
 }
@@ -24,10 +27,12 @@ export function SelectRow<Value extends string | number | null>({
   options,
   value,
   onChange,
+  badgeTone,
   sheetAction,
   ...rowProps
 }: SelectRowProps<Value>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedLabel = options.find(option => option.value === value)?.label ?? '';
 
   function selectValue(selectedValue: Value): void {
     setIsSheetOpen(false);
@@ -39,8 +44,13 @@ export function SelectRow<Value extends string | number | null>({
   return (
     <>
       <Row
-        value={options.find(option => option.value === value)?.label}
-        trailing={<Icon name="unfold-more-horizontal" size={20} />}
+        value={badgeTone ? undefined : selectedLabel}
+        trailing={
+          <>
+            {badgeTone && <Badge label={selectedLabel} tone={badgeTone} />}
+            <Icon name="unfold-more-horizontal" size={20} />
+          </>
+        }
         onPress={() => setIsSheetOpen(true)}
         {...rowProps}
       />

@@ -24,10 +24,14 @@ interface SymbolLayout {
 /** The PDF renderer has only system fonts. Android maps this name to its own sans-serif. */
 export const LABEL_FONT_FAMILY = 'Arial';
 
+// A monochrome driver blackens every dot that a shape touches, so an edge exactly on the boundary
+// would widen each bar by a dot.
+const MODULE_INSET = 1 / 32;
 const TEXT_INSET_MM = 0.8;
 const CAPTION_FONT_SIZE_MM = 2;
 const CAPTION_HEIGHT_MM = 2.5;
-const MAX_CAPTION_LENGTH = 32;
+const MAX_UNGROUPED_CAPTION_LENGTH = 13;
+const MAX_CAPTION_LENGTH = 24;
 const DATA_MATRIX_CAPTION_MAX_WIDTH_MM = 14;
 
 export function getLabelTag({ barcodeId, rfidTagId }: Item): string {
@@ -51,9 +55,13 @@ function listParagraphs(item: Item, currencyNote: string): Paragraph[] {
   return paragraphs.filter(({ text }) => text);
 }
 
+/** A long tag prints small, so it is grouped, and bold: at 203 dpi a thin `0` breaks into a `C`. */
 function createCaption(tag: string): Paragraph {
-  const text = tag.length > MAX_CAPTION_LENGTH ? `…${tag.slice(-MAX_CAPTION_LENGTH / 2)}` : tag;
-  return { text, fontWeight: 'normal' };
+  if (tag.length <= MAX_UNGROUPED_CAPTION_LENGTH) {
+    return { text: tag, fontWeight: 'normal' };
+  }
+  const text = tag.length > MAX_CAPTION_LENGTH ? `…${tag.slice(1 - MAX_CAPTION_LENGTH)}` : tag;
+  return { text: text.replace(/.{8}(?=.)/g, '$& '), fontWeight: 'bold' };
 }
 
 /** Centres the bars above the caption. */
@@ -87,16 +95,23 @@ function layOutDataMatrix(symbol: TagSymbol, settings: LabelSettings): SymbolLay
   };
 }
 
+function traceRectangle({ x, y, width, height }: Box): string {
+  const [left, top] = [x + MODULE_INSET, y + MODULE_INSET];
+  const [right, bottom] = [x + width - MODULE_INSET, y + height - MODULE_INSET];
+  return `M${left} ${top}H${right}V${bottom}H${left}z`;
+}
+
 function traceSymbol({ rows, moduleSize }: TagSymbol, box: Box): string {
-  const rowHeight = box.height / rows.length;
+  const height = box.height / rows.length;
   const rectangles = rows.flatMap((row, rowIndex) =>
-    [...row.matchAll(/1+/g)].map(run => {
-      const width = run[0].length * moduleSize;
-      const x = box.x + run.index * moduleSize;
-      return `M${x} ${box.y + rowIndex * rowHeight}h${width}v${rowHeight}h-${width}z`;
-    }),
+    [...row.matchAll(/1+/g)].map(run => ({
+      x: box.x + run.index * moduleSize,
+      y: box.y + rowIndex * height,
+      width: run[0].length * moduleSize,
+      height,
+    })),
   );
-  return rectangles.join('');
+  return rectangles.map(traceRectangle).join('');
 }
 
 /** `item` must have a tag for which `findTagProblem` returns null. */

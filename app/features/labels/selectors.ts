@@ -37,7 +37,7 @@ const selectListSource = createSelector(
   [selectListedItems, selectStockQuery, selectLocationsById],
   (items, { text, filters }, locations): LabelSource => {
     const criteria = joinDetails(
-      text.trim() && `“${text.trim()}”`,
+      text.trim() && `Search “${text.trim()}”`,
       ...listActiveFields(filters).map(field =>
         filters[field]?.map(value => formatFilterValue(field, value, locations)).join(', '),
       ),

@@ -4,6 +4,8 @@ import { formatCount, formatInteger } from '@app/domain/format';
 
 export const OFFLINE_REASON = 'Importing needs a connection.';
 
+const MAX_NAMED_COLUMN_COUNT = 3;
+
 export function getCommitLabel({ newCount, updatedCount }: ImportPreview): string {
   if (newCount > 0) {
     return `Import ${formatCount(newCount + updatedCount, 'item')}`;
@@ -20,7 +22,7 @@ export function findCommitBlocker(preview: ImportPreview): string | undefined {
     return undefined;
   }
   if (preview.invalidCount > 0) {
-    return 'Check the columns, or correct the rows with problems.';
+    return 'Check the columns and the rows with problems.';
   }
   if (preview.stockDifferenceCount > 0) {
     return 'Only quantities, statuses or locations differ.';
@@ -43,8 +45,18 @@ export function describeResult(result: ImportResult): { title: string; message: 
       };
 }
 
-/** `Safe, Window and 3 more`, for a list that the server has truncated. */
+/** `Safe, Window and 3 more`, for the first `names` of a longer list. */
 export function joinNames(names: string[], totalCount: number): string {
   const omittedCount = totalCount - names.length;
   return names.join(', ') + (omittedCount > 0 ? ` and ${formatInteger(omittedCount)} more` : '');
+}
+
+/** Names the columns whose values would be left out. */
+export function describeIgnoredColumns({ columns }: ImportPreview): string | undefined {
+  const headers = columns
+    .filter(({ field, sampleValues }) => !field && sampleValues.length > 0)
+    .map(({ header }) => header);
+  return headers.length > 0
+    ? `Not imported: ${joinNames(headers.slice(0, MAX_NAMED_COLUMN_COUNT), headers.length)}`
+    : undefined;
 }

@@ -16,7 +16,7 @@ interface PrinterGroupProps {
 
 export function PrinterGroup({ settings, onChange }: PrinterGroupProps) {
   return (
-    <Group label="Printer" footer="Print one label and scan it before you print a whole roll.">
+    <Group label="Printer" footer="Print one label and scan it before a long run.">
       <SelectRow
         title="Resolution"
         options={RESOLUTION_OPTIONS}

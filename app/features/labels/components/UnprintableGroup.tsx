@@ -13,7 +13,7 @@ import type { TagProblem } from '../symbols';
 
 const PROBLEM_MESSAGES: Record<TagProblem, string> = {
   tooLong: 'Its tag is too long for this label',
-  unsupportedCharacters: 'Its tag has letters that a barcode can’t hold',
+  unsupportedCharacters: 'A barcode can’t hold these letters',
 };
 
 export function UnprintableGroup({ entries }: { entries: UnprintableItem[] }) {
@@ -25,7 +25,7 @@ export function UnprintableGroup({ entries }: { entries: UnprintableItem[] }) {
     <Group
       label="Can’t be printed"
       note={formatCount(entries.length, 'item')}
-      footer="Tap an item and generate a new barcode for it."
+      footer="Tap an item and give it a new barcode."
     >
       <ExpandableRows
         entries={entries}

@@ -1,6 +1,5 @@
 import type { ImportColumn, ImportPreview } from '@app/api/generated';
 import { Group } from '@app/components/Group';
-import { Icon } from '@app/components/Icon';
 import { type SelectOption, SelectRow } from '@app/components/SelectRow';
 import { Text } from '@app/components/Text';
 import { joinDetails } from '@app/domain/format';
@@ -32,13 +31,8 @@ export function ColumnsTab({ preview, isDisabled, onUpdate }: OptionProps) {
           key={column.index}
           title={column.header}
           titleVariant="bodyMedium"
-          leading={
-            column.field ? (
-              <Icon name="check-circle" color="accent" />
-            ) : (
-              <Icon name="minus-circle-outline" />
-            )
-          }
+          titleLineCount={1}
+          badgeTone={column.field ? 'accent' : 'silver'}
           options={listFieldOptions(preview, column)}
           value={column.field}
           isDisabled={isDisabled}

@@ -7,7 +7,7 @@ import { EmptyState } from '@app/components/EmptyState';
 import { NumberTiles } from '@app/components/NumberTiles';
 import { ModalScreen } from '@app/components/screen/Screen';
 import { listRecords } from '@app/domain/buckets';
-import { useOpenStockList } from '@app/features/summary/useOpenStockList';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

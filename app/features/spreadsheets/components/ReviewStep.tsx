@@ -16,7 +16,12 @@ import { formatCount } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectIsOffline } from '@app/redux/selectors';
 
-import { findCommitBlocker, getCommitLabel, OFFLINE_REASON } from '../importText';
+import {
+  describeIgnoredColumns,
+  findCommitBlocker,
+  getCommitLabel,
+  OFFLINE_REASON,
+} from '../importText';
 import { ColumnsTab } from './ColumnsTab';
 import { RowsTab } from './RowsTab';
 
@@ -116,6 +121,7 @@ export function ReviewStep({
             title={preview.fileName}
             titleVariant="bodyStrong"
             titleLineCount={1}
+            detail={describeIgnoredColumns(preview)}
             leading={<IconTile icon="file-table-outline" />}
             action={
               <TextButton

@@ -55,7 +55,7 @@ export function ExportScreen() {
       <EmptyState
         icon="table-arrow-up"
         title="Your stock in one file"
-        message="Every item with its tags, weights, price and location, sold ones too. Photos are left out."
+        message="Every item, sold ones too, with every detail but its photo."
       />
       <Group
         label="File type"
