@@ -90,13 +90,23 @@ def test_csv_marks_text_that_a_spreadsheet_would_evaluate(owner, importer, text,
     assert select_values(rows, "Barcode ID", "Notes") == [(expected, expected)]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "#N/A", "000123", "8939010102358470001"])
+@pytest.mark.parametrize("text", ["=1+1", "#N/A", "000123", "8939010102358470001", "1E5"])
 def test_xlsx_stores_text_as_text(owner, importer, text):
     owner.create_item(barcodeId=text)
 
     cell = load_workbook(io.BytesIO(importer.export_stock("xlsx"))).active["R2"]
 
     assert (cell.value, cell.data_type, cell.number_format) == (text, "s", "@")
+
+
+@pytest.mark.parametrize("text", ["<r><t>a</t></r>", "<r></is><f>1+1</f><is></r>", "_x005F_x0041_"])
+def test_xlsx_keeps_text_that_resembles_its_markup(owner, importer, other_owner, text):
+    owner.create_item(notes=text)
+    other_importer = ImportClient(other_owner)
+
+    other_importer.import_file(importer.export_stock("xlsx"))
+
+    assert select_values(other_importer.list_items(), "notes") == [text]
 
 
 def test_export_omits_other_stores(importer, other_owner):

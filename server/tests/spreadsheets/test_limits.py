@@ -1,29 +1,11 @@
-import io
-from zipfile import ZIP_DEFLATED, ZipFile
-
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.spreadsheets.import_client import ImportClient, read_sample
+from tests.spreadsheets.import_client import ImportClient, build_archive, read_sample, replace_sheet
 from vitrine.spreadsheets.fields import FIELD_LABELS
 
 MEGABYTE = 1024 * 1024
-SHEET_PATH = "xl/worksheets/sheet1.xml"
-
-
-def build_archive(members):
-    output = io.BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        for name, content in members.items():
-            archive.writestr(name, content)
-    return output.getvalue()
-
-
-def replace_sheet(content):
-    with ZipFile(io.BytesIO(read_sample("tag-report.xlsx"))) as archive:
-        members = {name: archive.read(name) for name in archive.namelist()}
-    return build_archive(members | {SHEET_PATH: content})
 
 
 @pytest.mark.parametrize(

@@ -4,61 +4,53 @@ import io
 import re
 from collections.abc import Iterable, Sequence
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import FORMAT_GENERAL, FORMAT_TEXT
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
+from xlsxwriter.worksheet import Worksheet
 
 from vitrine.spreadsheets.fields import FIELD_LABELS, format_value
 from vitrine.spreadsheets.schemas import ImportField
 
+TEXT_FORMAT = "@"
 NUMBER_FORMATS: dict[ImportField, str] = {
-    "karat": FORMAT_GENERAL,
+    "karat": "General",
     "grossWeightG": "0.000",
     "netWeightG": "0.000",
-    "price": FORMAT_GENERAL,
-    "quantity": FORMAT_GENERAL,
+    "price": "General",
+    "quantity": "General",
 }
 WIDE_FIELDS: set[ImportField] = {"name", "stoneDetails", "rfidTagId", "barcodeId", "notes"}
 COLUMN_WIDTH = 16
 WIDE_COLUMN_WIDTH = 30
-# What XML forbids, a carriage return, which it drops, and an underscore that resembles an escape.
-NEEDS_ESCAPE = re.compile("[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9a-fA-F]{4})")
+# `write_string` copies `<r>…</r>` into the file as XML, and escapes only the first of two
+# `_xHHHH_` sequences that share an underscore.
+MISENCODED_TEXT = re.compile(r"\A<r>.*</r>\Z|_x\w{4}_x\w{4}_", re.DOTALL)
 
 
-def _fill_cell(cell: Cell, field: ImportField, value: object) -> Cell | None:
-    if value is None or value == "":
-        return None
-    if field in NUMBER_FORMATS:
-        cell.value = value
-    else:
-        text = format_value(field, value)
-        cell.value = NEEDS_ESCAPE.sub(lambda match: f"_x{ord(match[0]):04X}_", text)
-        # openpyxl types text that starts with "=" as a formula.
-        cell.data_type = "s"
-    return cell
+def _write_record(sheet: Worksheet, row_index: int, record: Sequence[object]) -> None:
+    for column_index, (field, value) in enumerate(zip(FIELD_LABELS, record, strict=True)):
+        if value is None or value == "":
+            continue
+        if field in NUMBER_FORMATS:
+            sheet.write_number(row_index, column_index, value)
+        elif MISENCODED_TEXT.search(text := format_value(field, value)):
+            # One run per character, so that no run holds markup or an escape sequence.
+            sheet.write_rich_string(row_index, column_index, *text)
+        else:
+            sheet.write_string(row_index, column_index, text)
 
 
 def write_xlsx(records: Iterable[Sequence[object]]) -> bytes:
     """Write `records`, whose values are in the order of `FIELD_LABELS`, under a header row."""
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Stock")
-    sheet.freeze_panes = "A2"
-    header_cells = [WriteOnlyCell(sheet, label) for label in FIELD_LABELS.values()]
-    # `append` writes a row at once, so all rows can share these cells, which are slow to style.
-    data_cells = [WriteOnlyCell(sheet) for _ in FIELD_LABELS]
-    for index, field in enumerate(FIELD_LABELS):
-        column = sheet.column_dimensions[get_column_letter(index + 1)]
-        column.width = WIDE_COLUMN_WIDTH if field in WIDE_FIELDS else COLUMN_WIDTH
-        # The column's format keeps a tag as text in rows that the user adds.
-        column.number_format = NUMBER_FORMATS.get(field, FORMAT_TEXT)
-        data_cells[index].number_format = column.number_format
-        header_cells[index].font = Font(bold=True)
-    sheet.append(header_cells)
-
-    for record in records:
-        sheet.append(list(map(_fill_cell, data_cells, FIELD_LABELS, record)))
     output = io.BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"constant_memory": True}) as workbook:
+        sheet = workbook.add_worksheet("Stock")
+        sheet.freeze_panes(1, 0)
+        for index, field in enumerate(FIELD_LABELS):
+            width = WIDE_COLUMN_WIDTH if field in WIDE_FIELDS else COLUMN_WIDTH
+            # Cells inherit it. It also keeps a tag as text in rows that the user adds.
+            style = workbook.add_format({"num_format": NUMBER_FORMATS.get(field, TEXT_FORMAT)})
+            sheet.set_column(index, index, width, style)
+        sheet.write_row(0, 0, FIELD_LABELS.values(), workbook.add_format({"bold": True}))
+        for row_index, record in enumerate(records, start=1):
+            _write_record(sheet, row_index, record)
     return output.getvalue()
