@@ -1,11 +1,13 @@
-"""Inserts and updates any number of rows with one statement."""
+"""Reads, inserts and updates any number of rows with one statement."""
 
 from collections.abc import Mapping, Sequence
-from typing import Any
+from typing import Any, TypeVar
 
+from pydantic import BaseModel
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
+    Executable,
     TableValuedAlias,
     cast,
     func,
@@ -21,6 +23,15 @@ from sqlalchemy.orm import Session
 from vitrine.database import Base
 
 Rows = Sequence[Mapping[str, Any]]
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
+
+
+def fetch_records(session: Session, schema: type[SchemaT], statement: Executable) -> list[SchemaT]:
+    """Return the rows of `statement`, whose column names are the fields of `schema`."""
+    rows = session.execute(statement)
+    names = list(rows.keys())
+    # pydantic tries each field's alias first, which on a `Row` or `RowMapping` raises an exception.
+    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in rows]
 
 
 def _create_record_set(model: type[Base], rows: Rows) -> TableValuedAlias:

@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("epoch", sa.Uuid(), nullable=False),
+        sa.Column("item_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_stores_users")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
         sa.UniqueConstraint("invite_code", name=op.f("uq_stores_invite_code")),

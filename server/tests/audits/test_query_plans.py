@@ -6,6 +6,8 @@ from sqlalchemy import text
 
 from dev.server.databases import create_temporary_database
 from tests.bulk_items import create_items, record_statements
+from tests.photos.images import post_photo
+from tests.spreadsheets.import_client import ImportClient
 from tests.store_client import sign_up_owner
 from vitrine.database import Base
 from vitrine.main import create_app
@@ -54,7 +56,8 @@ def unanalyzed_store(settings):
 
 
 @pytest.mark.parametrize(
-    "operation_name", ["scan", "scan_unregistered", "edit", "adjust", "list_events", "delete"]
+    "operation_name",
+    ["scan", "scan_unregistered", "create", "edit", "adjust", "list_events", "delete"],
 )
 def test_request_about_one_piece_reads_few_rows(unanalyzed_store, operation_name):
     owner, items, audit = unanalyzed_store
@@ -62,6 +65,7 @@ def test_request_about_one_piece_reads_few_rows(unanalyzed_store, operation_name
     operations = {
         "scan": lambda: owner.scan_tags(audit, item["barcodeId"]),
         "scan_unregistered": lambda: owner.scan_tags(audit, "X999"),
+        "create": owner.create_item,
         "edit": lambda: owner.update_item(item, rfidTagId="R1"),
         "adjust": lambda: owner.adjust_quantity(item, -1),
         "list_events": lambda: owner.list_events(item),
@@ -69,6 +73,24 @@ def test_request_about_one_piece_reads_few_rows(unanalyzed_store, operation_name
     }
 
     assert find_unselective_statements(owner, operations[operation_name]) == []
+
+
+def test_photo_requests_read_few_rows(unanalyzed_store):
+    owner, items, _ = unanalyzed_store
+
+    def upload_and_download():
+        owner.get(post_photo(owner, items.pop()).json()["photoUrl"])
+
+    assert find_unselective_statements(owner, upload_and_download) == []
+
+
+def test_commit_of_one_imported_row_reads_few_rows(unanalyzed_store):
+    owner, items, _ = unanalyzed_store
+    importer = ImportClient(owner)
+
+    preview = importer.preview_file(f"Code,Price\n{items.pop()['productCode']},120")
+
+    assert find_unselective_statements(owner, lambda: importer.post_commit(preview)) == []
 
 
 def test_pull_after_one_scan_reads_few_rows(unanalyzed_store):

@@ -3,8 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, select
 
+from vitrine.bulk import fetch_records
 from vitrine.database import is_any_of
 from vitrine.errors import NotFoundError
 from vitrine.items.models import ItemRow, ItemTagRow
@@ -15,11 +16,15 @@ from vitrine.stores.access import StoreContext
 ITEM_COLUMNS = [getattr(ItemRow, name) for name in Item.model_fields]
 
 
+def is_item(context: StoreContext, item_id: UUID) -> ColumnElement[bool]:
+    return and_(is_scoped_to(ItemRow.store_id, context.store.id), ItemRow.id == item_id)
+
+
 def find_items(context: StoreContext, *conditions: ColumnElement[bool]) -> list[Item]:
     statement = select(*ITEM_COLUMNS).where(
         is_scoped_to(ItemRow.store_id, context.store.id), *conditions
     )
-    return [Item.model_validate(row) for row in context.session.execute(statement).mappings()]
+    return fetch_records(context.session, Item, statement)
 
 
 def find_items_by_id(context: StoreContext, item_ids: Collection[UUID]) -> dict[UUID, Item]:

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from vitrine.errors import ConflictError
 from vitrine.items.metals import is_gold
 from vitrine.items.models import ItemEventRow, ItemRow
-from vitrine.items.queries import find_items_by_id, get_item
+from vitrine.items.queries import find_items_by_id, get_item, is_item
 from vitrine.items.rules import compute_adjusted_stock, validate_item
 from vitrine.items.schemas import (
     Item,
@@ -29,8 +29,7 @@ MAX_ITEM_COUNT = 100_000
 
 
 def require_item_capacity(context: StoreContext, added_count: int) -> None:
-    statement = select(func.count()).where(ItemRow.store_id == context.store.id)
-    if context.session.scalars(statement).one() + added_count > MAX_ITEM_COUNT:
+    if context.store.item_count + added_count > MAX_ITEM_COUNT:
         raise ConflictError("limit_reached", f"A store can hold {MAX_ITEM_COUNT:,} items.")
 
 
@@ -45,7 +44,7 @@ def create_item(context: StoreContext, request: ItemCreate) -> Item:
     require_unused_id(context, request.id)
     require_unique_identifiers(context, request)
     require_item_capacity(context, 1)
-    insert_items(context, [request])
+    insert_items(context, [request], request.reason)
     return get_item(context, request.id)
 
 
@@ -72,9 +71,7 @@ def update_item(context: StoreContext, item_id: UUID, request: ItemUpdate) -> It
 def adjust_quantity(context: StoreContext, item_id: UUID, request: QuantityAdjustment) -> Item:
     item = get_item(context, item_id)
     counted_at = context.session.scalar(
-        select(ItemRow.quantity_counted_at).where(
-            is_scoped_to(ItemRow.store_id, context.store.id), ItemRow.id == item_id
-        )
+        select(ItemRow.quantity_counted_at).where(is_item(context, item_id))
     )
     if counted_at and request.occurred_at < counted_at:
         raise ConflictError(

@@ -17,9 +17,9 @@ from vitrine.audits.stock_changes import record_stock_changes
 from vitrine.bulk import insert_rows, update_rows
 from vitrine.database import get_current_time
 from vitrine.items.models import ItemEventRow, ItemRow
+from vitrine.items.queries import is_item
 from vitrine.items.schemas import Item, ItemCreate, ItemEventType
 from vitrine.locations.service import fetch_location_names
-from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 
 EVENT_TYPES: dict[str, ItemEventType] = {
@@ -77,7 +77,7 @@ def insert_items(context: StoreContext, items: Sequence[ItemCreate], reason: str
     now = get_current_time()
     item_rows = [
         {
-            **item.model_dump(exclude={"occurred_at"}),
+            **item.model_dump(exclude={"reason", "occurred_at"}),
             "store_id": context.store.id,
             "status": item.status or ("in_stock" if item.quantity else "sold"),
             "created_by": context.user_id,
@@ -100,6 +100,7 @@ def insert_items(context: StoreContext, items: Sequence[ItemCreate], reason: str
     ]
     insert_rows(context.session, ItemRow, item_rows)
     insert_rows(context.session, ItemEventRow, event_rows)
+    context.store.item_count += len(items)
 
 
 def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[UUID, Item]:
@@ -149,8 +150,8 @@ def set_quantity_count_times(context: StoreContext, times_by_id: Mapping[UUID, d
 
 
 def remove_item(context: StoreContext, item: Item) -> None:
-    is_in_store = is_scoped_to(ItemRow.store_id, context.store.id)
-    context.session.execute(delete(ItemRow).where(is_in_store, ItemRow.id == item.id))
+    context.session.execute(delete(ItemRow).where(is_item(context, item.id)))
+    context.store.item_count -= 1
     context.add_tombstone("item", item.id)
     event_row = create_event_row(
         context, item, "delete", field="quantity", old_value=str(item.quantity)

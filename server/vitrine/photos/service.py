@@ -9,7 +9,7 @@ from vitrine.bulk import insert_rows
 from vitrine.database import get_current_time
 from vitrine.errors import NotFoundError
 from vitrine.items.models import ItemEventRow, ItemRow
-from vitrine.items.queries import get_item
+from vitrine.items.queries import get_item, is_item
 from vitrine.items.schemas import Item
 from vitrine.items.writes import create_event_row
 from vitrine.photos.encoding import PhotoSize
@@ -25,7 +25,7 @@ def set_item_photo(context: StoreContext, item_id: UUID, photo_id: UUID | None) 
 
     context.session.execute(
         update(ItemRow)
-        .filter_by(store_id=context.store.id, id=item_id)
+        .where(is_item(context, item_id))
         .values(photo_id=photo_id, updated_at=get_current_time())
     )
     event_row = create_event_row(
@@ -47,9 +47,7 @@ def get_item_photo_path(
     version: UUID | None,
     size: PhotoSize,
 ) -> Path:
-    photo_id = context.session.scalar(
-        select(ItemRow.photo_id).filter_by(store_id=context.store.id, id=item_id)
-    )
+    photo_id = context.session.scalar(select(ItemRow.photo_id).where(is_item(context, item_id)))
     if photo_id and version in (None, photo_id):
         path = get_photo_path(photo_directory, context.store.id, photo_id, size)
         if path.is_file():

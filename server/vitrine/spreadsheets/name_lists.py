@@ -6,10 +6,8 @@ from vitrine.locations.service import derive_location_id
 from vitrine.spreadsheets.row_validation import validate_location_name
 from vitrine.spreadsheets.schemas import ImportField, NewPickListValue
 from vitrine.spreadsheets.stock import FieldValues, StockSnapshot, fold_case
-from vitrine.stores.schemas import PickListKind
+from vitrine.stores.schemas import MAX_PICK_LIST_LENGTH, PickListKind
 
-# `PickListUpdate` refuses a longer list, so the owner could no longer edit it.
-MAX_PICK_LIST_LENGTH = 200
 PICK_LIST_KINDS: dict[ImportField, PickListKind] = {
     "metalType": "metal",
     "karat": "karat",

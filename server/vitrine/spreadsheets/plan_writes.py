@@ -17,13 +17,13 @@ from vitrine.items.service import require_item_capacity
 from vitrine.items.writes import ItemChange, change_items, insert_items
 from vitrine.locations.models import LocationRow
 from vitrine.locations.service import fetch_location_names
-from vitrine.spreadsheets.name_lists import MAX_PICK_LIST_LENGTH
+from vitrine.query_scopes import is_scoped_to
 from vitrine.spreadsheets.plans import HISTORY_REASON, ImportPlan, PlannedUpdate
 from vitrine.spreadsheets.stock import IDENTIFIER_ATTRIBUTES, fold_case, get_identifier_key
 from vitrine.stores.access import StoreContext
 from vitrine.stores.models import PickListRow
 from vitrine.stores.pick_lists import update_pick_list
-from vitrine.stores.schemas import PickListUpdate
+from vitrine.stores.schemas import MAX_PICK_LIST_LENGTH, PickListUpdate
 from vitrine.sync.models import TombstoneRow
 
 ElementT = TypeVar("ElementT")
@@ -59,7 +59,7 @@ def _require_same_values(change: ItemChange, previewed_values: object) -> None:
 
 def _prepare_changes(context: StoreContext, updates: list[PlannedUpdate]) -> Iterator[ItemChange]:
     statement = select(*ITEM_COLUMNS).where(
-        ItemRow.store_id == context.store.id,
+        is_scoped_to(ItemRow.store_id, context.store.id),
         is_any_of(ItemRow.id, [update.item_id for update in updates]),
     )
     # Unlike `find_items`, this shares one set of field names, which is half an item's memory.

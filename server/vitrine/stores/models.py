@@ -24,6 +24,8 @@ class StoreRow(Base):
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     # Part of every cursor. Changing it makes phones download the store again.
     epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    # Maintained by `items/writes.py`, so that the capacity check need not count the items.
+    item_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class MemberRow(StoreScoped, Base):

@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 from vitrine.schemas import RequestSchema, Schema
 
 INVITE_CODE_LENGTH = 6
+MAX_PICK_LIST_LENGTH = 200
 
 Role = Literal["owner", "staff"]
 PickListKind = Literal["metal", "karat", "colour"]
@@ -64,4 +65,4 @@ class PickList(Schema):
 
 
 class PickListUpdate(RequestSchema):
-    values: list[PickListValue] = Field(max_length=200)
+    values: list[PickListValue] = Field(max_length=MAX_PICK_LIST_LENGTH)
