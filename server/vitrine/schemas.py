@@ -34,9 +34,9 @@ class RequestSchema(Schema):
     @field_validator("*")
     @classmethod
     def reject_nul_characters(cls, value: object) -> object:
-        values = value if isinstance(value, list) else [value]
-        if any(isinstance(text, str) and "\0" in text for text in values):
-            raise ValueError("Contains a character that can't be stored")
+        for text in value if isinstance(value, list) else [value]:
+            if isinstance(text, str) and "\0" in text:
+                raise ValueError("Contains a character that can't be stored")
         return value
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from vitrine.audits.models import AuditLineRow, AuditRow
 from vitrine.audits.schemas import AuditLine, ItemSnapshot
-from vitrine.bulk import update_rows
+from vitrine.bulk import fetch_records, update_rows
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
 from vitrine.query_scopes import is_scoped_to, select_by_keys
@@ -32,15 +32,15 @@ def find_lines(
     session: Session, audit: AuditRow, *conditions: ColumnElement[bool]
 ) -> list[AuditLine]:
     statement = select(*LINE_COLUMNS).where(is_line_of(audit), *conditions)
-    return [AuditLine.model_validate(row) for row in session.execute(statement).mappings()]
+    return fetch_records(session, AuditLine, statement)
 
 
 def find_lines_by_id(
     session: Session, audit: AuditRow, line_ids: Collection[UUID]
 ) -> dict[UUID, AuditLine]:
     lines = select(*LINE_COLUMNS).where(is_line_of(audit))
-    rows = session.execute(select_by_keys(lines, AuditLineRow.id, line_ids))
-    return {row.id: AuditLine.model_validate(row._asdict()) for row in rows}
+    statement = select_by_keys(lines, AuditLineRow.id, line_ids)
+    return {line.id: line for line in fetch_records(session, AuditLine, statement)}
 
 
 def insert_item_lines(
