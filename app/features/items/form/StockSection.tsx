@@ -16,13 +16,15 @@ function LocationField() {
   const { control, setText } = useItemFormContext();
   const locations = useAppSelector(selectLocations);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const options = [
-    ...locations.map(({ id, name }) => ({ value: id, label: name })),
-    { value: 'new', label: 'New location…', onSelect: () => setIsDialogOpen(true) },
-  ];
   return (
     <>
-      <PickerField control={control} name="locationId" label="Location" options={options} />
+      <PickerField
+        control={control}
+        name="locationId"
+        label="Location"
+        options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+        action={{ label: 'New location…', onPress: () => setIsDialogOpen(true) }}
+      />
       {isDialogOpen && (
         <NewLocationDialog
           onCreated={locationId => setText('locationId', locationId)}

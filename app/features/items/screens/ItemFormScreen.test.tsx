@@ -59,7 +59,8 @@ function expectServerItem(fields) {
 it('adds an item in a new location and opens its detail', async () => {
   const { user } = await openNewItemForm();
   await fillSilverChain(user);
-  await pickOption(user, 'Location', 'New location…');
+  await pressButton(user, 'Location');
+  await pressButton(user, 'New location…');
   await fillFields({ 'Location name': 'Tray 1' });
   await pressButton(user, 'Add location');
 
