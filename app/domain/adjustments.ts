@@ -10,6 +10,7 @@ import { type ItemStatus, MAX_QUANTITY } from './quantity';
 const MAX_REASON_LENGTH = 200;
 const QUANTITY_MESSAGE = `Enter a whole number from 0 to ${formatInteger(MAX_QUANTITY)}`;
 
+export const SALE_REASON = 'Sold';
 export const MISSING_REASON_MESSAGE = 'Choose or type a reason';
 
 export const adjustmentFieldsSchema = z.object({
@@ -68,6 +69,6 @@ export function createStatusChange(item: Item, status: ItemStatus): MutationDraf
     return [update];
   }
   return quantity === 0
-    ? [createAdjustment(item, { quantity, reason: 'Sold', statusAtZero: status })]
+    ? [createAdjustment(item, { quantity, reason: SALE_REASON, statusAtZero: status })]
     : [update, createAdjustment(item, { quantity, reason: 'Back in stock', statusAtZero: status })];
 }

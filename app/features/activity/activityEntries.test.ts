@@ -13,3 +13,13 @@ it('lists a change that synced late under the day on which it was made', () => {
     { event: { id: 'late' }, isFirstOfDay: true, isLastOfDay: true },
   ]);
 });
+
+it('lists the sale of a last piece once', () => {
+  const sale = { reason: 'Sold', at: '2027-01-09T10:00:00' };
+  const events = [
+    { ...sale, type: 'status', newValue: 'sold' },
+    { ...sale, type: 'qty', newValue: '0' },
+  ];
+
+  expect(listActivityEntries(events)).toMatchObject([{ event: { type: 'qty' } }]);
+});

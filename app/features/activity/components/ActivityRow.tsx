@@ -17,7 +17,7 @@ export function ActivityRow({ event }: { event: ItemEvent }) {
 
   return (
     <Row
-      title={title.endsWith(event.reason) ? title : joinDetails(title, event.reason)}
+      title={joinDetails(title, event.reason)}
       titleVariant="bodyMedium"
       titleLineCount={3}
       leading={<IconTile icon={icon} tone={tone} />}

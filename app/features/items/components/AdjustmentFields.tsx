@@ -4,14 +4,14 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { TextField } from '@app/components/form/TextField';
 import { Group } from '@app/components/Group';
-import type { AdjustmentFormValues } from '@app/domain/adjustments';
+import { type AdjustmentFormValues, SALE_REASON } from '@app/domain/adjustments';
 import { STATUS_LABELS } from '@app/domain/format';
 import type { ItemStatus } from '@app/domain/quantity';
 
 import { SuggestionChips } from './SuggestionChips';
 
 const DECREASE_REASONS = [
-  'Sold',
+  SALE_REASON,
   'Returned to supplier',
   'Damaged',
   'Melted',
