@@ -89,6 +89,20 @@ it('blocks deleting a location that has items', async () => {
   ).toBeDisabled();
 });
 
+it.each([
+  ['owner', [/Showcase A/, 'Show items']],
+  ['staff', [/Showcase A/]],
+])('lists the items of a location for the role %s', async (role, buttonNames) => {
+  store.createItem();
+  const { user } = await openSettingsRow(/Locations/, role);
+
+  for (const name of buttonNames) {
+    await pressButton(user, name);
+  }
+
+  expect(await screen.findByRole('button', { name: 'Location: Showcase A' })).toBeOnTheScreen();
+});
+
 it('deletes an empty location', async () => {
   const { user } = await openSettingsRow(/Locations/);
   await pressButton(user, /Showcase A/);

@@ -15,11 +15,17 @@ import { useWorkspace } from '@app/sync/hooks';
 interface LocationActionsProps {
   location: Location;
   itemCount: number;
+  onShowItems: () => void;
   onClose: () => void;
 }
 
 /** The owner's menu for one location, and the dialogs that it leads to. */
-export function LocationActions({ location, itemCount, onClose }: LocationActionsProps) {
+export function LocationActions({
+  location,
+  itemCount,
+  onShowItems,
+  onClose,
+}: LocationActionsProps) {
   const workspace = useWorkspace();
   const requestConfirmation = useConfirmation();
   const locations = useAppSelector(selectLocations);
@@ -58,6 +64,9 @@ export function LocationActions({ location, itemCount, onClose }: LocationAction
   const offlineReason = isOffline ? 'Needs a connection' : undefined;
   return (
     <Sheet title={location.name} onClose={onClose}>
+      {itemCount > 0 && (
+        <Row title="Show items" leading={<IconTile icon="diamond-stone" />} onPress={onShowItems} />
+      )}
       <Row
         title="Rename"
         detail={offlineReason}

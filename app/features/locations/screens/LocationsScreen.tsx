@@ -8,6 +8,7 @@ import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/screen/Screen';
 import { formatCount } from '@app/domain/format';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocations } from '@app/redux/selectors';
 import { useIsOwner } from '@app/sync/hooks';
@@ -18,11 +19,13 @@ import { selectItemCountsByLocationId } from '../selectors';
 
 export function LocationsScreen() {
   const isOwner = useIsOwner();
+  const openStockList = useOpenStockList();
   const locations = useAppSelector(selectLocations);
   const itemCounts = useAppSelector(selectItemCountsByLocationId);
   const [isAdding, setIsAdding] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedLocation = locations.find(location => location.id === selectedId);
+  const showItems = (locationId: string) => openStockList({ locationId: [locationId] });
 
   return (
     <Screen
@@ -48,8 +51,8 @@ export function LocationsScreen() {
                 title={location.name}
                 leading={<IconTile icon="map-marker-outline" />}
                 value={formatCount(itemCounts.get(location.id) ?? 0, 'item')}
-                hasChevron={isOwner}
-                onPress={isOwner ? () => setSelectedId(location.id) : undefined}
+                hasChevron
+                onPress={() => (isOwner ? setSelectedId(location.id) : showItems(location.id))}
               />
             </GroupCell>
           )}
@@ -65,6 +68,7 @@ export function LocationsScreen() {
         <LocationActions
           location={selectedLocation}
           itemCount={itemCounts.get(selectedLocation.id) ?? 0}
+          onShowItems={() => showItems(selectedLocation.id)}
           onClose={() => setSelectedId(null)}
         />
       )}

@@ -4,8 +4,7 @@ import { formatCount } from '@app/domain/format';
 import { AMOUNT_FIELDS } from '@app/domain/itemFilters';
 import type { StockSummary } from '@app/domain/stockSummary';
 import { EMPTY_FIELD_LABELS } from '@app/features/stock/filterValues';
-
-import { useOpenStockList } from '../useOpenStockList';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 
 /** Renders nothing when every item in stock has both weights and a price. */
 export function EmptyFieldsGroup({ counts }: { counts: StockSummary['emptyFieldCounts'] }) {

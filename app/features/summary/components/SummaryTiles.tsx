@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { NumberTiles } from '@app/components/NumberTiles';
 import { formatInteger } from '@app/domain/format';
 import { getFineGoldMg, type StockSummary } from '@app/domain/stockSummary';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectAudits } from '@app/redux/selectors';
 
 import { formatCompactWeight, formatDaysSince } from '../summaryText';
-import { useOpenStockList } from '../useOpenStockList';
 
 export function SummaryTiles({ summary: { inStock, missing } }: { summary: StockSummary }) {
   const navigation = useNavigation();

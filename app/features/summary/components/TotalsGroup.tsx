@@ -4,11 +4,11 @@ import { fromThousandths } from '@app/domain/decimals';
 import { formatInteger, formatPrice } from '@app/domain/format';
 import type { ItemStatus } from '@app/domain/quantity';
 import { getFineGoldMg, type StockTotals } from '@app/domain/stockSummary';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
 
 import { formatMilligrams } from '../summaryText';
-import { useOpenStockList } from '../useOpenStockList';
 
 interface TotalsGroupProps {
   label: string;

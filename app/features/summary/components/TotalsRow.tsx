@@ -4,6 +4,7 @@ import { ProgressBar } from '@app/components/ProgressBar';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { joinDetails } from '@app/domain/format';
+import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
 import { ROW_PADDING } from '@app/theme/metrics';
@@ -11,7 +12,6 @@ import { useColors } from '@app/theme/useColors';
 
 import type { BreakdownEntry, BreakdownMeasure } from '../breakdown';
 import { describeTotals, formatMilligrams } from '../summaryText';
-import { useOpenStockList } from '../useOpenStockList';
 
 function DetailLine({ texts }: { texts: string[] }) {
   return (
