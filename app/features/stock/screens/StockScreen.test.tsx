@@ -74,6 +74,25 @@ it('opens the items of a summary row', async () => {
   expect(listVisibleNames()).toEqual(['Dome ring']);
 });
 
+it('shares the summary as text', async () => {
+  const { user, device } = await renderStock();
+  await pressButton(user, 'Summary');
+
+  await pressButton(user, 'Share summary');
+
+  expect(device.sharedTexts).toEqual([expect.stringContaining('In stock\n3 items · 5 pieces')]);
+});
+
+it('opens a similar item from the detail of another', async () => {
+  const { user } = await renderStock();
+  await pressButton(user, /Dome ring/);
+  await screen.findByText('Similar in stock');
+
+  await pressButton(user, /Halo ring/);
+
+  expect(await screen.findByRole('heading', { name: 'RG-2' })).toBeOnTheScreen();
+});
+
 it('offers staff no activity, import or export', async () => {
   const { user } = await renderStock({ role: 'staff' });
 
