@@ -1,8 +1,8 @@
 import { formatPrice, formatWeight } from './format';
 
 it.each([
-  [3.42, '3.420 g'],
-  [1234567.891, '1,234,567.891 g'],
+  [3.42, '3.420\u00a0g'],
+  [1234567.891, '1,234,567.891\u00a0g'],
 ])('formats the weight %d as %s', (grams, expected) => {
   expect(formatWeight(grams)).toBe(expected);
 });

@@ -29,9 +29,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** `9,412.650 g` */
+/** `9,412.650 g`, with a no-break space so that the unit stays on the number's line. */
 export function formatWeight(grams: number): string {
-  return `${formatDecimal(grams, 3)} g`;
+  return `${formatDecimal(grams, 3)}\u00a0g`;
 }
 
 /** `1,250 EUR`, `19.90 EUR`, `12.125 KWD`. A note that is a symbol goes first: `£1,250`. */

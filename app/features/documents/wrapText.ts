@@ -10,6 +10,8 @@ const ASCII_WIDTHS: [characters: RegExp, width: number][] = [
 const DEFAULT_ASCII_WIDTH = 0.62;
 
 const SCRIPT_WIDTHS: [endCodeUnit: number, width: number][] = [
+  // The no-break space
+  [0x00a1, 0.31],
   // Accented Latin, Greek, Cyrillic, Hebrew, Arabic
   [0x0900, 0.8],
   // Indic and South-East Asian scripts

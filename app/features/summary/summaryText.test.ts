@@ -36,9 +36,9 @@ it('writes the summary as a message', () => {
 
   expect(message.split('\n\n')).toEqual([
     'Test Jewellers, 9 Jan 2027, 08:30',
-    'In stock\n2 items · 3 pieces · 30.000 g gross · 29.000 g net · 22.000 g fine · 2,800 EUR',
-    'Gold 22K\n1 item · 2 pieces · 25.000 g gross · 24.000 g net · 22.000 g fine · 2,800 EUR',
-    'Silver\n1 item · 1 piece · 5.000 g gross · 5.000 g net',
+    'In stock\n2 items · 3 pieces · 30.000\u00a0g gross · 29.000\u00a0g net · 22.000\u00a0g fine · 2,800 EUR',
+    'Gold 22K\n1 item · 2 pieces · 25.000\u00a0g gross · 24.000\u00a0g net · 22.000\u00a0g fine · 2,800 EUR',
+    'Silver\n1 item · 1 piece · 5.000\u00a0g gross · 5.000\u00a0g net',
     'Missing, not included above\n1 item · 1 piece · 300 EUR',
     'No price: 1 item',
   ]);

@@ -3,7 +3,7 @@ import { describeEvent } from './describeEvent';
 it.each([
   ['create', 'quantity', '', '1', 'Added'],
   ['create', 'quantity', '', '12', 'Added with 12 pieces'],
-  ['edit', 'netWeightG', '3.300', '3.320', 'Net weight: 3.300 g → 3.320 g'],
+  ['edit', 'netWeightG', '3.300', '3.320', 'Net weight: 3.300\u00a0g → 3.320\u00a0g'],
   ['edit', 'price', '', '1250.000', 'Price added: 1,250 EUR'],
   ['edit', 'karat', '18', '', 'Karat removed: 18K'],
   ['edit', 'photo', 'photo', 'photo', 'Photo replaced'],
