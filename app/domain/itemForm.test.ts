@@ -145,19 +145,15 @@ describe('reusing the tag of a sold item', () => {
   it('generates a barcode for the sold item if the tag was its only one', () => {
     const { mutations } = submitForm(texts, { stock: [buildSoldItem(null)] });
 
-    expect(mutations[1].changes).toEqual({ rfidTagId: null, barcodeId: EIGHT_DIGITS });
+    expect(mutations[0].changes).toEqual({ rfidTagId: null, barcodeId: EIGHT_DIGITS });
   });
 
-  it('adds a new item before it moves the tag', () => {
-    const { mutations } = submitForm(
-      { ...texts, barcodeId: 'B2' },
-      { stock: [buildSoldItem('B1')] },
-    );
+  it('releases the tag, then adds a new item with that tag alone', () => {
+    const { mutations } = submitForm(texts, { stock: [buildSoldItem('B1')] });
 
     expect(mutations).toMatchObject([
-      { type: 'createItem', item: { barcodeId: 'B2', rfidTagId: null } },
-      { changes: { rfidTagId: null } },
-      { changes: { rfidTagId: 'R100' } },
+      { changes: { rfidTagId: null }, reason: 'Tag reused on RG-2' },
+      { item: { barcodeId: null, rfidTagId: 'R100' }, reason: 'Tag reused from RG-1' },
     ]);
   });
 

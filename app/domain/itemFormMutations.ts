@@ -5,11 +5,7 @@ import type { Buckets } from './buckets';
 import type { ItemFormOutput, ItemFormTarget } from './itemForm';
 import { createItemUpdate, type MutationDraft, type NewItem } from './mutations';
 import { findRecordByTag } from './tagIndex';
-import { createTagTransfer, omitTags, type Tags } from './tagReuse';
-
-function getTags({ barcodeId, rfidTagId }: Tags): Tags {
-  return { barcodeId, rfidTagId };
-}
+import { createTagRelease, formatTagReuseReason } from './tagReuse';
 
 function listReusedTagOwners(itemId: string, values: ItemFormOutput, items: Buckets<Item>): Item[] {
   const owners = values.reusedTags
@@ -31,19 +27,22 @@ export function createItemFormMutations(
   values: ItemFormOutput,
   items: Buckets<Item>,
 ): MutationDraft[] {
-  const { quantity, reason, statusAtZero, reusedTags, ...enteredFields } = values;
-  const soldItems = listReusedTagOwners(itemId, values, items);
-  const isTagReused = soldItems.length > 0;
-
-  // A reused tag arrives in an update of its own, because only an update carries a reason.
-  const tagsBeforeTransfer = baseItem ? getTags(baseItem) : omitTags(values, soldItems);
-  const fields = isTagReused ? { ...enteredFields, ...tagsBeforeTransfer } : enteredFields;
+  const { quantity, reason, statusAtZero, reusedTags, barcodeId, rfidTagId, ...details } = values;
+  const tags = { barcodeId, rfidTagId };
   const status = quantity === 0 ? statusAtZero : 'in_stock';
-  const item: NewItem = { ...fields, id: itemId, quantity, status };
+  const item: NewItem = { ...details, ...tags, id: itemId, quantity, status };
 
-  const drafts: MutationDraft[] = baseItem
-    ? [createItemUpdate(baseItem, fields), createAdjustment(baseItem, values)]
-    : [{ type: 'createItem', item }];
-  const transfer = isTagReused ? createTagTransfer(soldItems, item, getTags(values)) : [];
-  return [...drafts, ...transfer].filter(hasEffect);
+  // The releases come first, because the server refuses a tag that another item still has.
+  const soldItems = listReusedTagOwners(itemId, values, items);
+  const releases = soldItems.map(soldItem => createTagRelease(soldItem, item));
+  const reuseReason = formatTagReuseReason(soldItems);
+  if (!baseItem) {
+    return [...releases, { type: 'createItem', item, reason: reuseReason }];
+  }
+
+  // A reason applies to every field of its update, so reused tags get an update of their own.
+  const updates = reuseReason
+    ? [createItemUpdate(baseItem, details), createItemUpdate(baseItem, tags, reuseReason)]
+    : [createItemUpdate(baseItem, { ...details, ...tags })];
+  return [...releases, ...updates, createAdjustment(baseItem, values)].filter(hasEffect);
 }

@@ -13,7 +13,7 @@ export type AuditEntryDraft =
 
 export type MutationDraft =
   | { type: 'createLocation'; locationId: string; name: string }
-  | { type: 'createItem'; item: NewItem }
+  | { type: 'createItem'; item: NewItem; reason?: string }
   | {
       type: 'updateItem';
       itemId: string;
