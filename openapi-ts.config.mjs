@@ -1,6 +1,7 @@
 export default {
   input: './server/openapi.json',
-  output: 'app/api/generated',
+  // A running Metro loses track of a directory that is deleted and made again.
+  output: { path: 'app/api/generated', clean: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
