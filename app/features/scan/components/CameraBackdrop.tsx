@@ -1,6 +1,7 @@
 import { useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { useIsFocused } from '@react-navigation/native';
 
 import { useDevice } from '@app/device/DeviceContext';
 import { CameraFrameFilter } from '@app/domain/scanning/CameraFrameFilter';
@@ -39,7 +40,9 @@ interface CameraBackdropProps {
 export function CameraBackdrop({ isPermitted, isActive, isTorchOn, onScan }: CameraBackdropProps) {
   const { BarcodeCamera } = useDevice().camera;
   const [filter] = useState(() => new CameraFrameFilter());
-  const isScanning = isPermitted && isActive;
+  // On Android, configuring a camera unbinds every other mounted one, which then never restarts.
+  const isCameraMounted = useIsFocused() && isPermitted;
+  const isScanning = isCameraMounted && isActive;
 
   useEffect(() => (isScanning ? filter.startTimer() : undefined), [filter, isScanning]);
 
@@ -52,7 +55,7 @@ export function CameraBackdrop({ isPermitted, isActive, isTorchOn, onScan }: Cam
 
   return (
     <View style={[StyleSheet.absoluteFill, isPermitted && styles.glow]}>
-      {isPermitted && (
+      {isCameraMounted && (
         <BarcodeCamera isActive={isActive} isTorchOn={isTorchOn} onFrame={handleFrame} />
       )}
       {VIGNETTE}

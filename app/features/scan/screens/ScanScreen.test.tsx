@@ -1,4 +1,4 @@
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, View } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '@dev/testing/renderApp';
@@ -30,6 +30,16 @@ describe('finding', () => {
     expect(await screen.findByRole('heading', { name: 'RG-1' })).toBeOnTheScreen();
     expect(device.activeCameras.size).toBe(0);
     expect(screen.queryByLabelText('Reader input', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('opens the item of a tag that is typed and ended with Enter', async () => {
+    const { user } = await openScanTab();
+    await pressButton(user, 'Type a tag');
+    const field = await screen.findByLabelText('Barcode or RFID tag');
+
+    await user.type(field, 'b100', { submitEditing: true });
+
+    expect(await screen.findByRole('heading', { name: 'RG-1' })).toBeOnTheScreen();
   });
 
   it('opens only the first match of a burst', async () => {
@@ -86,6 +96,17 @@ describe('the camera', () => {
     expect(device.activeCameras.size).toBe(0);
   });
 
+  it('is mounted only on the focused screen', async () => {
+    const { user } = await openScanTab(device => {
+      device.camera.BarcodeCamera = () => <View testID="camera" />;
+    });
+
+    await pressButton(user, 'Move by scanning');
+    await user.press(await screen.findByRole('radio', { name: 'Showcase A' }));
+
+    expect(screen.getAllByTestId('camera', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   it('turns the torch on', async () => {
     const { user, device } = await openScanTab();
 
@@ -140,7 +161,7 @@ describe('attaching a tag', () => {
 
     await pressButton(user, /Signet ring/);
 
-    await waitFor(() => expect(store.owner.getItem(ring.id).rfidTagId).toBe('R999'));
+    await waitFor(() => expect(store.owner.items.getItem(ring.id).rfidTagId).toBe('R999'));
   });
 
   it('replaces a tag after confirmation', async () => {
@@ -150,7 +171,7 @@ describe('attaching a tag', () => {
     await pressButton(user, /Signet ring/);
     await pressButton(user, 'Replace tag');
 
-    await waitFor(() => expect(store.owner.getItem(ring.id).barcodeId).toBe('R999'));
+    await waitFor(() => expect(store.owner.items.getItem(ring.id).barcodeId).toBe('R999'));
   });
 
   it('refuses a tag that another phone has registered meanwhile', async () => {
@@ -167,7 +188,7 @@ describe('attaching a tag', () => {
 describe('moving by scanning', () => {
   async function startMove() {
     const context = await openScanTab();
-    const safe = context.store.owner.createLocation({ name: 'Safe' });
+    const safe = context.store.owner.locations.createLocation({ name: 'Safe' });
     await pressButton(context.user, 'Move by scanning');
     await context.user.press(await screen.findByRole('radio', { name: 'Safe' }));
     return { ...context, safe };
@@ -181,7 +202,7 @@ describe('moving by scanning', () => {
     await pressButton(user, 'Move 1 item');
 
     const listMovedItems = () =>
-      store.owner.listItems().filter(item => item.locationId === safe.id);
+      store.owner.items.listItems().filter(item => item.locationId === safe.id);
     await waitFor(() => expect(listMovedItems()).toMatchObject([{ productCode: 'RG-1' }]));
   });
 
@@ -198,8 +219,8 @@ describe('moving by scanning', () => {
     const { user, store, safe } = await startMove();
     await enterReaderInput('B100', 'B200');
 
-    store.owner.deleteLocation(safe.id);
-    store.owner.createLocation({ name: 'Window' });
+    store.owner.locations.deleteLocation(safe.id);
+    store.owner.locations.createLocation({ name: 'Window' });
     await user.press(await screen.findByRole('radio', { name: 'Window' }));
 
     expect(screen.getByRole('button', { name: 'Move 2 items' })).toBeEnabled();
