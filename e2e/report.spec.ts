@@ -51,7 +51,7 @@ test('the PDF has the audit’s facts, its weights and every line as typed', asy
     'Test Jewellers',
     `by ${owner.email} Scope All locations`,
     'Expected 5 Found 4 Short 0 Missing 1 Unexpected 0',
-    'Gold 18K 3.420 g 1 3.420 g 1,250 EUR',
+    'Gold 18K 3.420 g 1,250 EUR 1 3.420 g 1,250 EUR',
     `Discrepancies (2) ${TABLE_HEADER} RG-5 Signet ring Showcase A Gold 18K 3.420 g 1 0 Missing`,
     '2 3 Found 1 over',
     'RG-1 <b>Ring</b>',

@@ -33,10 +33,20 @@ it.each([
   expect(total).toMatchObject({ missingMg, missingValueThousandths });
 });
 
+it('sums the expected value exactly', () => {
+  const { total } = computeWeights({ price: 19.9, expectedQty: 3 }, { price: 0.1, countedQty: 1 });
+
+  expect(total.expectedValueThousandths).toBe(59_800);
+});
+
 it('counts the lines that the sums leave out', () => {
   const { total } = computeWeights({}, { countedQty: 1 }, { grossWeightG: 1, price: 5 });
 
-  expect(total).toMatchObject({ unweighedLineCount: 2, unpricedLineCount: 1 });
+  expect(total).toMatchObject({
+    unweighedLineCount: 2,
+    unpricedLineCount: 2,
+    unpricedMissingLineCount: 1,
+  });
 });
 
 it('returns the same sums when it reuses cached buckets', () => {

@@ -1,4 +1,4 @@
-/** An audit's expected and missing gross weight, and its missing value. */
+/** An audit's expected and missing gross weight and value. */
 import type { AuditLine } from '@app/api/generated';
 
 import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
@@ -9,11 +9,13 @@ export interface WeightTotals {
   expectedMg: number;
   missingMg: number;
   missingQty: number;
+  expectedValueThousandths: number;
   missingValueThousandths: number;
   /** Expected lines that have no weight. */
   unweighedLineCount: number;
-  /** Lines with missing pieces that have no price. */
+  /** Expected lines that have no price, and those of them that have missing pieces. */
   unpricedLineCount: number;
+  unpricedMissingLineCount: number;
 }
 
 export interface MetalTotals extends WeightTotals {
@@ -31,9 +33,11 @@ const ZERO_TOTALS: WeightTotals = {
   expectedMg: 0,
   missingMg: 0,
   missingQty: 0,
+  expectedValueThousandths: 0,
   missingValueThousandths: 0,
   unweighedLineCount: 0,
   unpricedLineCount: 0,
+  unpricedMissingLineCount: 0,
 };
 
 /** Pieces that were sold during the audit are no loss. */
@@ -41,16 +45,19 @@ export function getMissingQuantity(line: AuditLine): number {
   return Math.max(0, line.expectedQty - line.countedQty - line.soldQty);
 }
 
-function getLineTotals(line: AuditLine): WeightTotals {
+export function getLineTotals(line: AuditLine): WeightTotals {
   const missingQty = getMissingQuantity(line);
   const unitMg = toThousandths(line.grossWeightG);
+  const priceThousandths = toThousandths(line.price);
   return {
     expectedMg: unitMg * line.expectedQty,
     missingMg: unitMg * missingQty,
     missingQty,
-    missingValueThousandths: toThousandths(line.price) * missingQty,
+    expectedValueThousandths: priceThousandths * line.expectedQty,
+    missingValueThousandths: priceThousandths * missingQty,
     unweighedLineCount: Number(line.grossWeightG === null),
-    unpricedLineCount: Number(line.price === null && missingQty > 0),
+    unpricedLineCount: Number(line.price === null),
+    unpricedMissingLineCount: Number(line.price === null && missingQty > 0),
   };
 }
 
@@ -58,9 +65,11 @@ function addTotals(sum: WeightTotals, addend: WeightTotals): WeightTotals {
   sum.expectedMg += addend.expectedMg;
   sum.missingMg += addend.missingMg;
   sum.missingQty += addend.missingQty;
+  sum.expectedValueThousandths += addend.expectedValueThousandths;
   sum.missingValueThousandths += addend.missingValueThousandths;
   sum.unweighedLineCount += addend.unweighedLineCount;
   sum.unpricedLineCount += addend.unpricedLineCount;
+  sum.unpricedMissingLineCount += addend.unpricedMissingLineCount;
   return sum;
 }
 

@@ -77,8 +77,8 @@ export function getWeightsFootnote(total: WeightTotals): string {
     total.unweighedLineCount > 0 &&
       `${formatCount(total.unweighedLineCount, 'item has', 'items have')} no weight.`,
     total.missingValueThousandths > 0 &&
-      total.unpricedLineCount > 0 &&
-      `${formatCount(total.unpricedLineCount, 'missing item has', 'missing items have')} no price.`,
+      total.unpricedMissingLineCount > 0 &&
+      `${formatCount(total.unpricedMissingLineCount, 'missing item has', 'missing items have')} no price.`,
   ]
     .filter(Boolean)
     .join(' ');

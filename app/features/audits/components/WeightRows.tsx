@@ -28,10 +28,14 @@ export function WeightRows({ weights: { metals, total }, isAuditOpen }: WeightRo
       key={title}
       title={title}
       titleVariant={titleVariant}
-      detail={`${formatMilligrams(totals.expectedMg)} expected`}
+      detail={
+        totals.expectedMg > 0
+          ? `${formatMilligrams(totals.expectedMg)} expected`
+          : 'No weight recorded'
+      }
       trailing={
         <View style={styles.missing}>
-          {totals.missingQty > 0 && (
+          {totals.missingMg > 0 && (
             <Text variant="bodyStrong" color={missingColor} isTabular>
               {formatMilligrams(totals.missingMg)}
             </Text>

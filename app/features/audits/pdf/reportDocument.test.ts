@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { computeAuditWeights } from '@app/domain/auditWeights';
 import { createBuckets } from '@app/domain/buckets';
-import { buildAudit, buildLine } from '@dev/testing/factories';
+import { buildAudit, buildEntry, buildLine } from '@dev/testing/factories';
 
 import { stackBlocks } from './drawing';
 import { buildReportDocument, getReportFileName } from './reportDocument';
@@ -58,6 +58,41 @@ it('lists discrepancies first, and leaves out a removed line', () => {
   ]);
 
   expect(html.match(/L-\w+/g)).toEqual(['L-missing', 'L-extra', 'L-over', 'L-found']);
+});
+
+it.each([
+  [
+    '2 pieces missing · 6.840\u00a0g · 2,500 EUR · RFID R1 · Barcode B1',
+    {
+      expectedQty: 3,
+      countedQty: 1,
+      grossWeightG: 3.42,
+      price: 1250,
+      rfidTagId: 'R1',
+      barcodeId: 'B1',
+    },
+  ],
+  ['3,750 EUR', { expectedQty: 3, countedQty: 3, price: 1250 }],
+  ['1 over', { expectedQty: 5, countedQty: 6 }],
+  ['Sold during the audit', { stockChange: 'sold', soldQty: 1 }],
+  ['1 missing or short item was sold or removed', { stockChange: 'sold', soldQty: 1 }],
+  ['1 missing or short item was scanned after', { entries: [buildEntry({ isLate: true })] }],
+  [
+    'Ticked by hand (owner@example.com)',
+    { countedQty: 1, entries: [buildEntry({ kind: 'increment' })] },
+  ],
+])('prints "%s"', (expectedText, lineFields) => {
+  expect(buildPages([lineFields])[0]).toContain(expectedText);
+});
+
+it('names each user who counted before the close once', () => {
+  const [html] = buildPages([
+    { countedQty: 1, entries: [buildEntry({ userEmail: 'staff@example.com' }), buildEntry()] },
+    { countedQty: 1, entries: [buildEntry()] },
+    { entries: [buildEntry({ userEmail: 'late@example.com', isLate: true })] },
+  ]);
+
+  expect(html).toContain('>owner@example.com, staff@example.com<');
 });
 
 it('places each row once, below a header, within the page height', () => {

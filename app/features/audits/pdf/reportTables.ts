@@ -1,8 +1,20 @@
 import type { AuditLine } from '@app/api/generated';
-import { type AuditWeights, getMissingQuantity, type WeightTotals } from '@app/domain/auditWeights';
+import {
+  type AuditWeights,
+  getLineTotals,
+  getMissingQuantity,
+  type WeightTotals,
+} from '@app/domain/auditWeights';
 import { getLineResult, type LineResult } from '@app/domain/counting';
-import { fromThousandths, toThousandths } from '@app/domain/decimals';
-import { formatInteger, formatMetal, formatPrice, formatWeight } from '@app/domain/format';
+import { fromThousandths } from '@app/domain/decimals';
+import {
+  formatCount,
+  formatInteger,
+  formatMetal,
+  formatPrice,
+  formatWeight,
+  joinDetails,
+} from '@app/domain/format';
 import { getLineTitle, listLineNotes } from '@app/domain/lineNotes';
 
 import { formatMilligrams, getWeightsFootnote, RESULT_LABELS } from '../auditText';
@@ -40,11 +52,12 @@ const LOCATION_COLUMNS = createColumns([
 ]);
 
 const WEIGHT_COLUMNS = createColumns([
-  ['Metal', 143],
-  ['Expected weight', 95, 'right'],
-  ['Missing pieces', 85, 'right'],
-  ['Missing weight', 95, 'right'],
-  ['Missing value', 105, 'right'],
+  ['Metal', 93],
+  ['Expected weight', 80, 'right'],
+  ['Expected value', 100, 'right'],
+  ['Missing pieces', 70, 'right'],
+  ['Missing weight', 80, 'right'],
+  ['Missing value', 100, 'right'],
 ]);
 
 const RESULT_STYLES: Record<LineResult, TextStyle> = {
@@ -55,12 +68,25 @@ const RESULT_STYLES: Record<LineResult, TextStyle> = {
   unexpected: { font: 'strong', color: 'info' },
 };
 
+/** What a claim needs: the size of the loss, and the tags that identify the item. */
+function describeLoss(line: AuditLine, currencyNote: string): string {
+  const { missingQty, missingMg, missingValueThousandths } = getLineTotals(line);
+  return joinDetails(
+    `${formatCount(missingQty, 'piece')} missing`,
+    missingMg > 0 && formatMilligrams(missingMg),
+    missingValueThousandths > 0 &&
+      formatPrice(fromThousandths(missingValueThousandths), currencyNote),
+    line.rfidTagId && `RFID ${line.rfidTagId}`,
+    line.barcodeId && `Barcode ${line.barcodeId}`,
+  );
+}
+
 function createLineRow(line: AuditLine, { store, locationsById }: Report): Block {
   const result = getLineResult(line, 'closed');
   const notes = listLineNotes(line, locationsById);
-  const missingValue = fromThousandths(toThousandths(line.price) * getMissingQuantity(line));
-  if (missingValue > 0) {
-    notes.push(`Missing value ${formatPrice(missingValue, store.currencyNote)}`);
+  const isLoss = getMissingQuantity(line) > 0;
+  if (isLoss) {
+    notes.push(describeLoss(line, store.currencyNote));
   }
   const cells = [
     { text: line.productCode || NO_VALUE },
@@ -70,7 +96,7 @@ function createLineRow(line: AuditLine, { store, locationsById }: Report): Block
     { text: line.grossWeightG === null ? NO_VALUE : formatWeight(line.grossWeightG) },
     { text: formatInteger(line.expectedQty) },
     { text: formatInteger(line.countedQty) },
-    { text: RESULT_LABELS[result], ...RESULT_STYLES[result] },
+    { text: RESULT_LABELS[result], ...((isLoss || !line.isExpected) && RESULT_STYLES[result]) },
   ];
   return createRow(LINE_COLUMNS, cells, notes);
 }
@@ -101,15 +127,32 @@ export function createLocationTable(summaries: LocationSummary[]): Section {
   return createTable('By location', LOCATION_COLUMNS, rows);
 }
 
+function getValuesFootnote({ expectedValueThousandths, unpricedLineCount }: WeightTotals): string {
+  if (expectedValueThousandths === 0) {
+    return '';
+  }
+  const omission =
+    unpricedLineCount > 0
+      ? ` The expected value leaves out ${formatCount(unpricedLineCount, 'unpriced item')}.`
+      : '';
+  return `Values are the prices recorded at the start.${omission}`;
+}
+
 export function createWeightTable({ metals, total }: AuditWeights, currencyNote: string): Section {
+  // A sum of 0 can mean that no weight or price is recorded, so it is not printed as a number.
+  const formatWeightSum = (milligrams: number) =>
+    milligrams > 0 ? formatMilligrams(milligrams) : NO_VALUE;
+  const formatValueSum = (thousandths: number) =>
+    thousandths > 0 ? formatPrice(fromThousandths(thousandths), currencyNote) : NO_VALUE;
+
   function createWeightRow(label: string, totals: WeightTotals, font: TextStyle['font']): Block {
-    const missingValue = fromThousandths(totals.missingValueThousandths);
     const texts = [
       label,
-      formatMilligrams(totals.expectedMg),
+      formatWeightSum(totals.expectedMg),
+      formatValueSum(totals.expectedValueThousandths),
       formatInteger(totals.missingQty),
-      formatMilligrams(totals.missingMg),
-      missingValue > 0 ? formatPrice(missingValue, currencyNote) : NO_VALUE,
+      formatWeightSum(totals.missingMg),
+      formatValueSum(totals.missingValueThousandths),
     ];
     return createRow(
       WEIGHT_COLUMNS,
@@ -121,7 +164,12 @@ export function createWeightTable({ metals, total }: AuditWeights, currencyNote:
     ...metals.map(totals => createWeightRow(totals.metal, totals, 'body')),
     stackBlocks([
       createWeightRow('Total', total, 'strong'),
-      createText(getWeightsFootnote(total), FULL_WIDTH, NOTE_STYLE, 4),
+      createText(
+        `${getWeightsFootnote(total)} ${getValuesFootnote(total)}`,
+        FULL_WIDTH,
+        NOTE_STYLE,
+        4,
+      ),
     ]),
   ]);
 }

@@ -8,7 +8,6 @@ import {
   createSpacer,
   createText,
   FULL_WIDTH,
-  NOTE_STYLE,
   overlayBlocks,
   stackBlocks,
   type TextBox,
@@ -58,7 +57,7 @@ export function createRow(columns: Column[], cells: Cell[], notes: string[] = []
   );
   const noteBlocks = notes.map(note => {
     const { x } = columns[1]!;
-    return createText(note, { x, width: CONTENT_WIDTH - x }, NOTE_STYLE);
+    return createText(note, { x, width: CONTENT_WIDTH - x }, { font: 'note' });
   });
   return stackBlocks([overlayBlocks(cellBlocks), ...noteBlocks, ROW_END]);
 }
