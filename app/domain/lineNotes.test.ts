@@ -39,6 +39,12 @@ it.each([
     [SCAN_IN_WINDOW, { locationId: LOCATION_ID }],
     [],
   ],
+  [
+    'a piece that was moved and scanned in another location',
+    { stockChange: 'moved' },
+    [SCAN_IN_WINDOW],
+    ['Found in Window', 'Moved during the audit'],
+  ],
   ['a misplaced piece that was unticked', {}, [SCAN_IN_WINDOW, createCount(0)], []],
   [
     'a piece scanned in a deleted location',

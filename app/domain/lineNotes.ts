@@ -61,10 +61,12 @@ function getLocationNote(line: AuditLine, locationsById: LocationsById): string 
     return null;
   }
   const locationName = locationsById[locationId]?.name ?? 'a deleted location';
-  return `${line.isExpected ? 'Misplaced: found' : 'Found'} in ${locationName}`;
+  // A moved item's line keeps its first location, so the piece may be where its record now says.
+  const isMisplaced = line.isExpected && line.stockChange !== 'moved';
+  return `${isMisplaced ? 'Misplaced: found' : 'Found'} in ${locationName}`;
 }
 
-function listStockChangeNotes({ stockChange, soldQty }: AuditLine): string[] {
+export function listStockChangeNotes({ stockChange, soldQty }: AuditLine): string[] {
   const notes = stockChange ? [STOCK_CHANGE_NOTES[stockChange]] : [];
   if (soldQty === 0 || stockChange === 'sold') {
     return notes;

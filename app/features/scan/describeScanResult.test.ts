@@ -33,6 +33,13 @@ it.each([
     { entries: [buildEntry({ locationId: 'safe' })] },
     'in_stock',
   ],
+  [
+    'Moved during the audit',
+    { stockChange: 'moved', entries: [buildEntry({ locationId: 'safe' })] },
+    'in_stock',
+  ],
+  ['Sold during the audit', { stockChange: 'sold', soldQty: 1 }, 'sold'],
+  ['Deleted during the audit', { stockChange: 'deleted' }, undefined],
   ['Recorded in Showcase A', UNEXPECTED, 'in_stock'],
   ['Recorded as sold', UNEXPECTED, 'sold'],
 ])('notes %j', (expectedNote, lineFields, itemStatus) => {

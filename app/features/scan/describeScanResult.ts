@@ -2,7 +2,11 @@ import type { AuditLine } from '@app/api/generated';
 import type { BadgeTone } from '@app/components/Badge';
 import type { IconName } from '@app/components/Icon';
 import { formatInteger, joinDetails } from '@app/domain/format';
-import { getMisplacedLocationId, getOverQuantity } from '@app/domain/lineNotes';
+import {
+  getMisplacedLocationId,
+  getOverQuantity,
+  listStockChangeNotes,
+} from '@app/domain/lineNotes';
 import type { ItemStatus } from '@app/domain/quantity';
 import type { ScanResult } from '@app/domain/scanning/scanResults';
 
@@ -14,7 +18,7 @@ interface ScanStatus {
 
 interface ScanDescription extends Omit<ScanStatus, 'status'> {
   detail: string;
-  /** Where the piece belongs, or why it was not expected. */
+  /** Where the piece belongs, what changed during the audit, or why it was not expected. */
   note: string | null;
 }
 
@@ -55,11 +59,17 @@ function getScanStatus({ outcome, line }: ScanResult): ScanStatus {
 }
 
 function getScanNote({ outcome, line }: ScanResult, itemStatus?: ItemStatus): string | null {
-  if (outcome === 'undone' || outcome === 'failed' || !itemStatus) {
+  if (outcome === 'undone' || outcome === 'failed') {
     return null;
   }
   if (line.isExpected) {
-    return getMisplacedLocationId(line) && `Misplaced: recorded in ${line.locationName}`;
+    // After a move, `locationName` is no longer the recorded location.
+    const isMisplaced = line.stockChange !== 'moved' && getMisplacedLocationId(line) !== null;
+    const locationNote = isMisplaced && `Misplaced: recorded in ${line.locationName}`;
+    return joinDetails(locationNote, ...listStockChangeNotes(line)) || null;
+  }
+  if (!itemStatus) {
+    return null;
   }
   return itemStatus === 'in_stock'
     ? `Recorded in ${line.locationName}`

@@ -4,7 +4,7 @@ import type { AuditLine } from '@app/api/generated';
 import { IconButton } from '@app/components/IconButton';
 import { useToast } from '@app/components/overlays/ToastProvider';
 import { getErrorMessage } from '@app/domain/errors';
-import { formatMetal, joinDetails, STATUS_LABELS } from '@app/domain/format';
+import { formatMetal, joinDetails } from '@app/domain/format';
 import { getLineTitle } from '@app/domain/lineNotes';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
@@ -64,8 +64,7 @@ export const SessionLineRow = memo(function SessionLineRow({
   onSelect,
 }: SessionLineRowProps) {
   const status = useAppSelector(state => selectItem(state, line.id)?.status ?? 'in_stock');
-  const statusNote =
-    !line.isExpected && status !== 'in_stock' && `Marked ${STATUS_LABELS[status].toLowerCase()}`;
+  const statusNote = !line.isExpected && status !== 'in_stock' && `Recorded as ${status}`;
   return (
     <LineRow
       line={line}
