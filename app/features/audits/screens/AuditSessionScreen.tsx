@@ -94,7 +94,10 @@ function EndedState({ audit }: { audit: Audit | undefined }) {
       title="This audit was discarded"
       message="An owner discarded it. The stock has not changed."
     >
-      <Button label="Back to audits" onPress={() => navigation.goBack()} />
+      <Button
+        label="Back to audits"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Audits' })}
+      />
     </EmptyState>
   );
 }

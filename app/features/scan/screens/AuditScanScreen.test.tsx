@@ -6,10 +6,10 @@ import { createTestStore } from '@dev/testing/TestStore';
 
 async function startCounting() {
   const store = await createTestStore();
-  store.owner.createLocation({ name: 'Safe' });
+  store.owner.locations.createLocation({ name: 'Safe' });
   store.createItem({ productCode: 'RG-1', name: 'Signet ring', barcodeId: 'B100' });
   store.createItem({ productCode: 'CH-1', rfidTagId: 'R200', barcodeId: 'B200', quantity: 12 });
-  const audit = store.owner.startAudit();
+  const audit = store.owner.audits.startAudit();
   const { user, device } = await renderApp(store, { role: 'staff', initialTab: 'Scan' });
   await pressButton(user, /Count the open audit/);
   return { store, audit, user, device };
@@ -59,12 +59,12 @@ it('undoes a scan', async () => {
 
 it('records its own entry for a piece that another phone has counted', async () => {
   const { store, audit } = await startCounting();
-  store.owner.recordEntries(audit.id, [{ tag: 'B100' }]);
+  store.owner.audits.recordEntries(audit.id, [{ tag: 'B100' }]);
   await screen.findByText('1 of 2 found');
 
   await enterReaderInput('B100');
 
-  const listEntries = () => store.owner.listLines(audit.id).flatMap(line => line.entries);
+  const listEntries = () => store.owner.audits.listLines(audit.id).flatMap(line => line.entries);
   await waitFor(() => expect(listEntries()).toHaveLength(2));
   expect(screen.getByText('Already counted · RG-1')).toBeOnTheScreen();
 });
@@ -120,4 +120,13 @@ it.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(device.activeCameras.size).toBe(0);
+});
+
+it('leads from a discarded audit to the Audits tab', async () => {
+  const { store, audit, user } = await startCounting();
+  store.owner.audits.discardAudit(audit.id);
+
+  await pressButton(user, 'Back to audits');
+
+  expect(await screen.findByText('No audits yet.')).toBeOnTheScreen();
 });
