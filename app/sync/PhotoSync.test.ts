@@ -51,7 +51,7 @@ it('keeps the photo of a refused item for its fix', async () => {
 });
 
 it('drops the photo of a deleted item', async () => {
-  store.owner.deleteItem(item.id);
+  store.owner.items.deleteItem(item.id);
   await phone.syncOnline();
   await phone.workspace.photos.queuePhoto(item.id, PICKED_URI);
 
@@ -70,12 +70,12 @@ it('shows an uploaded photo without downloading it', async () => {
 });
 
 it('removes a photo', async () => {
-  store.owner.changePhoto(item.id, true);
+  store.owner.items.changePhoto(item.id, true);
 
   await phone.workspace.queuePhoto(item.id, null);
   await waitForUploads();
 
-  expect(store.owner.getItem(item.id).photoUrl).toBeNull();
+  expect(store.owner.items.getItem(item.id).photoUrl).toBeNull();
 });
 
 it('syncs a sale while an upload is stalled', async () => {
@@ -93,7 +93,7 @@ it('stores a photo once when the response to its upload is lost', async () => {
   phone.injectFaults(/photo/, loseResponse);
   await photos.queuePhoto(item.id, PICKED_URI);
   await photos.sendQueuedPhotos().catch(() => undefined);
-  const { photoUrl } = store.owner.getItem(item.id);
+  const { photoUrl } = store.owner.items.getItem(item.id);
 
   await phone.syncOnline();
   await waitForUploads();

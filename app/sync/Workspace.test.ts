@@ -25,7 +25,7 @@ beforeEach(async () => {
   phone = await startPhone(store);
 });
 
-const getServerQuantity = () => store.owner.getItem(item.id).quantity;
+const getServerQuantity = () => store.owner.items.getItem(item.id).quantity;
 const listRefusals = ({ replica }) => replica.rejectedMutations.map(({ message }) => message);
 
 async function fixRefusals(correctMutation = mutation => mutation) {
@@ -151,7 +151,7 @@ it('sends a fixed item and its refused sale again, in order and under new ids', 
     mutation.item ? { ...mutation, item: { ...newItem, barcodeId: 'B200' } } : mutation,
   );
 
-  expect(store.owner.getItem(newItem.id).quantity).toBe(1);
+  expect(store.owner.items.getItem(newItem.id).quantity).toBe(1);
   expect(listRefusals(phone)).toEqual([]);
 });
 
@@ -208,7 +208,7 @@ describe('in an audit', () => {
     getRecord(phone.replica.serverState.auditLines[auditId], item.id).countedQty;
 
   beforeEach(async () => {
-    auditId = store.owner.startAudit().id;
+    auditId = store.owner.audits.startAudit().id;
     await phone.syncOnline();
   });
 
@@ -275,7 +275,7 @@ it('downloads everything again and keeps its queue after a restore from a backup
   const newerItem = store.createItem();
   await phone.syncOnline();
   await phone.queueOffline(buildSale(item));
-  store.owner.deleteItem(newerItem.id);
+  store.owner.items.deleteItem(newerItem.id);
   // The restored server lacks the acknowledged sale, and a tombstone for `newerItem`.
   phone.injectFaults(/adjustments/, async () => ({ status: 200, data: {} }));
   const staleCursor = phone.replica.cursor;
@@ -293,7 +293,7 @@ it('downloads everything again and keeps its queue after a restore from a backup
 });
 
 it('pulls when the server announces a revision', async () => {
-  store.staff.updateItem(item.id, { name: 'Rope chain' });
+  store.staff.items.updateItem(item.id, { name: 'Rope chain' });
 
   await waitUntil(() => phone.getItem(item).name !== 'Curb chain');
 

@@ -87,34 +87,35 @@ export const ROUTES: Record<string, RouteHandler> = {
 
   'GET /stores/:storeId/locations': ({ member }) =>
     createPage(Object.values(member.store.data.locations)),
-  'POST /stores/:storeId/locations': ({ member, getBody }) => member.createLocation(getBody()),
+  'POST /stores/:storeId/locations': ({ member, getBody }) =>
+    member.locations.createLocation(getBody()),
   'PATCH /stores/:storeId/locations/:id': ({ owner, id, getBody }) =>
-    owner.renameLocation(id, getBody<api.LocationUpdate>().name),
-  'DELETE /stores/:storeId/locations/:id': ({ owner, id }) => owner.deleteLocation(id),
+    owner.locations.renameLocation(id, getBody<api.LocationUpdate>().name),
+  'DELETE /stores/:storeId/locations/:id': ({ owner, id }) => owner.locations.deleteLocation(id),
 
-  'GET /stores/:storeId/items': ({ member }) => createPage(member.listItems()),
-  'POST /stores/:storeId/items': ({ member, getBody }) => member.createItem(getBody()),
-  'GET /stores/:storeId/items/:id': ({ member, id }) => member.getItem(id),
+  'GET /stores/:storeId/items': ({ member }) => createPage(member.items.listItems()),
+  'POST /stores/:storeId/items': ({ member, getBody }) => member.items.createItem(getBody()),
+  'GET /stores/:storeId/items/:id': ({ member, id }) => member.items.getItem(id),
   'PATCH /stores/:storeId/items/:id': ({ member, id, getBody }) =>
-    member.updateItem(id, getBody<api.ItemUpdate>().changes),
-  'DELETE /stores/:storeId/items/:id': ({ owner, id }) => owner.deleteItem(id),
+    member.items.updateItem(id, getBody<api.ItemUpdate>().changes),
+  'DELETE /stores/:storeId/items/:id': ({ owner, id }) => owner.items.deleteItem(id),
   'POST /stores/:storeId/items/:id/adjustments': ({ member, id, getBody }) =>
-    member.adjustQuantity(id, getBody()),
-  'POST /stores/:storeId/item-moves': ({ member, getBody }) => member.moveItems(getBody()),
+    member.items.adjustQuantity(id, getBody()),
+  'POST /stores/:storeId/item-moves': ({ member, getBody }) => member.items.moveItems(getBody()),
   'GET /stores/:storeId/items/:id/events': ({ member }) => member && createPage([]),
   'GET /stores/:storeId/events': ({ owner }) => owner && createPage([]),
-  'POST /items/:id/photo': ({ member, id }) => member.changePhoto(id, true),
-  'DELETE /items/:id/photo': ({ member, id }) => member.changePhoto(id, false),
+  'POST /items/:id/photo': ({ member, id }) => member.items.changePhoto(id, true),
+  'DELETE /items/:id/photo': ({ member, id }) => member.items.changePhoto(id, false),
 
   'GET /stores/:storeId/audits': ({ member }) =>
     createPage(Object.values(member.store.data.audits).reverse()),
-  'POST /audits': ({ owner, getBody }) => owner.startAudit(getBody()),
-  'GET /audits/:id': ({ member, id }) => member.getAudit(id),
-  'DELETE /audits/:id': ({ owner, id }) => owner.discardAudit(id),
-  'GET /audits/:id/lines': ({ member, id }) => createPage(member.listLines(id)),
+  'POST /audits': ({ owner, getBody }) => owner.audits.startAudit(getBody()),
+  'GET /audits/:id': ({ member, id }) => member.audits.getAudit(id),
+  'DELETE /audits/:id': ({ owner, id }) => owner.audits.discardAudit(id),
+  'GET /audits/:id/lines': ({ member, id }) => createPage(member.audits.listLines(id)),
   'POST /audits/:id/scan': ({ member, id, getBody }) =>
-    member.recordEntries(id, getBody<api.EntryBatch>().scans),
-  'POST /audits/:id/close': ({ owner, id }) => owner.closeAudit(id),
+    member.audits.recordEntries(id, getBody<api.EntryBatch>().scans),
+  'POST /audits/:id/close': ({ owner, id }) => owner.audits.closeAudit(id),
   'GET /audits/:id/corrections': ({ owner }) => owner && createPage([]),
-  'POST /audits/:id/apply': ({ owner, id }) => owner.applyAudit(id),
+  'POST /audits/:id/apply': ({ owner, id }) => owner.audits.applyAudit(id),
 };

@@ -32,12 +32,12 @@ export class TestStore {
       signUp(logins.staffEmail),
       this.owner.store.data.store.inviteCode!,
     );
-    this.locationId = this.owner.createLocation({ name: 'Showcase A' }).id;
+    this.locationId = this.owner.locations.createLocation({ name: 'Showcase A' }).id;
   }
 
   createItem(fields: Partial<Item> = {}): Item {
     const item = buildItem({ locationId: this.locationId, ...fields });
-    return this.owner.createItem({ ...item, occurredAt: fields.createdAt });
+    return this.owner.items.createItem({ ...item, occurredAt: fields.createdAt });
   }
 
   /** Returns a phone on which the member with `role` is signed in, or nobody if it is null. */

@@ -129,7 +129,7 @@ describe('with a location added offline', () => {
 
   async function reconnectWithNameTaken() {
     await act(async () => {
-      store.owner.createLocation({ name: 'Tray 1' });
+      store.owner.locations.createLocation({ name: 'Tray 1' });
       device.setConnected(true);
     });
     await pressButton(user, /1 change was refused/);

@@ -18,8 +18,8 @@ async function createStockedStore() {
 }
 
 function startAudit(store, { name = 'Stock count', tags = [] } = {}) {
-  const audit = store.owner.startAudit({ name });
-  store.staff.recordEntries(
+  const audit = store.owner.audits.startAudit({ name });
+  store.staff.audits.recordEntries(
     audit.id,
     tags.map(tag => ({ tag })),
   );
@@ -65,7 +65,7 @@ describe('starting an audit', () => {
 
   it('expects only the items of the selected locations', async () => {
     const store = await createStockedStore();
-    store.createItem({ locationId: store.owner.createLocation({ name: 'Safe' }).id });
+    store.createItem({ locationId: store.owner.locations.createLocation({ name: 'Safe' }).id });
     const { user } = await renderApp(store, { initialTab: 'Audits' });
 
     await pressButton(user, 'New audit');
@@ -119,7 +119,7 @@ describe('the open audit', () => {
   it('shows a scan from another phone', async () => {
     const { store, audit } = await openSession();
 
-    store.staff.recordEntries(audit.id, [{ tag: 'B1' }]);
+    store.staff.audits.recordEntries(audit.id, [{ tag: 'B1' }]);
 
     expect(await findTab('Found 1')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('the open audit', () => {
     const { user, store, audit } = await openSession();
     await pressButton(user, 'Scan');
 
-    store.staff.recordEntries(audit.id, [{ tag: 'B1' }]);
+    store.staff.audits.recordEntries(audit.id, [{ tag: 'B1' }]);
     await screen.findByText('1 of 2 found');
 
     expect(screen.getByText('Found 0', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -189,7 +189,7 @@ describe('the open audit', () => {
 describe('the report', () => {
   async function createAuditedStore() {
     const store = await createStockedStore();
-    store.owner.closeAudit(startAudit(store, { tags: ['B1'] }).id);
+    store.owner.audits.closeAudit(startAudit(store, { tags: ['B1'] }).id);
     return store;
   }
 
@@ -206,7 +206,7 @@ describe('the report', () => {
 
   it('fetches the lines of an older audit', async () => {
     const store = await createAuditedStore();
-    store.owner.closeAudit(startAudit(store, { name: 'Recount' }).id);
+    store.owner.audits.closeAudit(startAudit(store, { name: 'Recount' }).id);
 
     await openAudit(store);
 

@@ -36,7 +36,7 @@ async function openItem(fields = {}, role = 'owner') {
 }
 
 function expectServerItems(items) {
-  return waitFor(() => expect(store.owner.listItems()).toMatchObject(items));
+  return waitFor(() => expect(store.owner.items.listItems()).toMatchObject(items));
 }
 
 it('gives the last piece the status that the user picks', async () => {
@@ -52,7 +52,7 @@ it('gives the last piece the status that the user picks', async () => {
 });
 
 it('shows an offline move in the history as waiting', async () => {
-  store.owner.createLocation({ name: 'Safe' });
+  store.owner.locations.createLocation({ name: 'Safe' });
   const { user, device } = await openItem();
   await act(async () => device.setConnected(false));
 
@@ -113,7 +113,7 @@ it('offers staff no way to delete', async () => {
 it('says so when another phone deletes the item', async () => {
   const { item } = await openItem();
 
-  store.owner.deleteItem(item.id);
+  store.owner.items.deleteItem(item.id);
 
   expect(await screen.findByText('This item was deleted')).toBeOnTheScreen();
 });

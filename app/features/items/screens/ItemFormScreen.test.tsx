@@ -52,7 +52,7 @@ async function fillSilverChain(user) {
 
 function expectServerItem(fields) {
   return waitFor(() =>
-    expect(store.owner.listItems()).toContainEqual(expect.objectContaining(fields)),
+    expect(store.owner.items.listItems()).toContainEqual(expect.objectContaining(fields)),
   );
 }
 
@@ -180,7 +180,7 @@ it('keeps a change that another phone makes while the form is open', async () =>
   const item = store.createItem();
   const { user } = await openFormOfItem();
   await fillFields({ 'Gross weight': '13,75' });
-  store.staff.updateItem(item.id, { name: 'Crest ring' });
+  store.staff.items.updateItem(item.id, { name: 'Crest ring' });
   await screen.findAllByText('Crest ring', { includeHiddenElements: true });
 
   await pressButton(user, 'Save');
