@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { Text } from '../Text';
+import { FadeInView } from './transitions';
 
 interface DialogProps {
   title: string;
@@ -16,23 +17,25 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View style={styles.container}>
-          <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
-            <View role="dialog" aria-label={title} style={styles.content}>
-              <Text role="heading" variant="heading" isCentered>
-                {title}
-              </Text>
-              {message ? (
-                <Text color="secondaryText" isCentered>
-                  {message}
+      <FadeInView>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <View style={styles.container}>
+            <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+              <View role="dialog" aria-label={title} style={styles.content}>
+                <Text role="heading" variant="heading" isCentered>
+                  {title}
                 </Text>
-              ) : null}
-              <View style={styles.actions}>{children}</View>
-            </View>
-          </PaperDialog>
-        </View>
-      </KeyboardAvoidingView>
+                {message ? (
+                  <Text color="secondaryText" isCentered>
+                    {message}
+                  </Text>
+                ) : null}
+                <View style={styles.actions}>{children}</View>
+              </View>
+            </PaperDialog>
+          </View>
+        </KeyboardAvoidingView>
+      </FadeInView>
     </Portal>
   );
 }

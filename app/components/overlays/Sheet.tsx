@@ -8,8 +8,10 @@ import { useColors } from '@app/theme/useColors';
 
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { FadeInView, SlideInView } from './transitions';
 
 export const SHEET_RADIUS = 20;
+const SLIDE_DISTANCE = 240;
 
 interface SheetProps {
   title: string;
@@ -28,31 +30,38 @@ export function Sheet({ title, closeLabel = 'Cancel', onClose, children }: Sheet
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Close"
-        style={styles.container}
-        contentContainerStyle={[styles.sheet, { backgroundColor }]}
-      >
-        <View role="dialog" aria-label={title} style={styles.content}>
-          <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <TextButton label={closeLabel} onPress={onClose} />
-          </View>
-          <ScrollView contentContainerStyle={{ paddingBottom }}>{children}</ScrollView>
-        </View>
-      </Modal>
+      <FadeInView>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel="Close"
+          style={styles.container}
+          contentContainerStyle={styles.corners}
+        >
+          <SlideInView
+            role="dialog"
+            aria-label={title}
+            distance={SLIDE_DISTANCE}
+            style={[styles.sheet, styles.corners, { backgroundColor }]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <TextButton label={closeLabel} onPress={onClose} />
+            </View>
+            <ScrollView contentContainerStyle={{ paddingBottom }}>{children}</ScrollView>
+          </SlideInView>
+        </Modal>
+      </FadeInView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', marginBottom: 0 },
-  sheet: { borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
-  content: { maxHeight: 520 },
+  corners: { borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
+  sheet: { maxHeight: 520 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, padding: 8 },
   title: { flex: 1 },
 });
