@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayHost } from '@app/components/overlays/OverlayHost';
@@ -10,6 +10,16 @@ import type { StackRoutes } from './routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** iOS would show a screen above the item form as a page sheet, which the safe area does not fit. */
+function getPresentation(
+  { routes }: NavigationState,
+  routeKey: string,
+): 'fullScreenModal' | 'card' {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  const isAboveForm = routes.some(({ name }, index) => name === 'ItemForm' && index < routeIndex);
+  return isAboveForm ? 'fullScreenModal' : 'card';
+}
+
 /** A themed stack of `Stack.Screen`s, which draw their own headers. */
 export function AppStack({ children }: { children: ReactNode }) {
   const colors = useColors();
@@ -17,7 +27,10 @@ export function AppStack({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ navigation, route }) => ({
+          headerShown: false,
+          presentation: getPresentation(navigation.getState(), route.key),
+        })}
         screenLayout={screen => <OverlayHost>{screen.children}</OverlayHost>}
       >
         {children}
