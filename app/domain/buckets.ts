@@ -45,6 +45,21 @@ export function countRecords(buckets: Buckets<unknown>): number {
   return buckets.reduce((count, bucket) => count + listBucketRecords(bucket).length, 0);
 }
 
+/** Returns the records of `bucket` that `other` lacks or has in another version. */
+export function listDifferingRecords<T extends { id: string }>(
+  bucket: Bucket<T>,
+  other: Bucket<T>,
+): T[] {
+  if (bucket === other) {
+    return [];
+  }
+  // A copy of a bucket keeps its order, so the index rules out most records without a lookup.
+  const otherRecords = listBucketRecords(other);
+  return listBucketRecords(bucket).filter(
+    (record, index) => record !== otherRecords[index] && record !== other[record.id],
+  );
+}
+
 /** Makes any number of changes, copying each affected bucket once. */
 export class BucketWriter<T extends { id: string }> {
   private readonly copies = new Map<number, Record<string, T>>();

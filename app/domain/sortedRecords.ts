@@ -1,19 +1,10 @@
-import { type Buckets, listBucketRecords, listRecords } from './buckets';
+import { type Buckets, EMPTY_BUCKETS, listDifferingRecords, listRecords } from './buckets';
 
 // Above this many changed records, one sort is faster than reinserting each.
 const MAX_REINSERT_COUNT = 1000;
 
-/** Returns the records of `buckets` that `other` lacks or has in another version. */
-function listDifferingRecords<T extends { id: string }>(
-  buckets: Buckets<T>,
-  other: Buckets<T>,
-): T[] {
-  return buckets.flatMap((bucket, index) => {
-    const otherBucket = other[index];
-    return bucket === otherBucket
-      ? []
-      : listBucketRecords(bucket).filter(record => otherBucket?.[record.id] !== record);
-  });
+function subtractBuckets<T extends { id: string }>(buckets: Buckets<T>, other: Buckets<T>): T[] {
+  return buckets.flatMap((bucket, index) => listDifferingRecords(bucket, other[index]!));
 }
 
 export function findInsertionIndex(sortedKeys: string[], key: string): number {
@@ -48,7 +39,7 @@ export function createRecordSorter<T extends { id: string }>(
   getSortKey: (record: T) => string,
 ): (buckets: Buckets<T>) => readonly T[] {
   const getUniqueKey = (record: T) => `${getSortKey(record)}\t${record.id}`;
-  let lastBuckets: Buckets<T> = [];
+  let lastBuckets: Buckets<T> = EMPTY_BUCKETS;
   let sortedKeys: string[] = [];
   let sortedRecords: T[] = [];
 
@@ -82,8 +73,8 @@ export function createRecordSorter<T extends { id: string }>(
 
   return buckets => {
     if (buckets !== lastBuckets) {
-      const removedRecords = listDifferingRecords(lastBuckets, buckets);
-      const addedRecords = listDifferingRecords(buckets, lastBuckets);
+      const removedRecords = subtractBuckets(lastBuckets, buckets);
+      const addedRecords = subtractBuckets(buckets, lastBuckets);
       if (removedRecords.length + addedRecords.length > MAX_REINSERT_COUNT) {
         sortAllRecords(buckets);
       } else {

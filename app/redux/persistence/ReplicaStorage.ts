@@ -1,9 +1,9 @@
-import { shallowEqual } from 'react-redux';
 import type { Storage } from 'redux-persist';
 
 import { createSerialTask } from '@app/domain/serialTask';
 
 import type { PersistedReplica } from '../replicaSlice';
+import { EMPTY_JOURNAL, planWrite, replayJournal } from './journal';
 import type { PartStorage } from './PartStorage';
 import { joinReplica, type Parts, splitReplica } from './replicaParts';
 
@@ -16,6 +16,7 @@ export interface ReplicaSource {
 /** redux-persist's storage engine. It writes only the parts that differ from the stored ones. */
 export class ReplicaStorage implements Storage {
   private storedParts: Parts = new Map();
+  private journal = EMPTY_JOURNAL;
   private unsavedReplica: PersistedReplica | null = null;
   private readonly pendingRollbacks: (() => void)[] = [];
   /** Null blocks writes, as it must at first: redux-persist saves its initial state after a failed read. */
@@ -44,6 +45,7 @@ export class ReplicaStorage implements Storage {
 
   async getItem(): Promise<PersistedReplica | undefined> {
     const stored = await this.partStorage.readParts();
+    this.journal = replayJournal(stored.parts);
     this.storedParts = new Map(stored.parts);
     // A damaged part equals no value, so the next write replaces or removes it.
     stored.damagedNames.forEach(name => this.storedParts.set(name, undefined));
@@ -60,6 +62,7 @@ export class ReplicaStorage implements Storage {
   async removeItem(): Promise<void> {
     await this.partStorage.eraseAllParts();
     this.storedParts = new Map();
+    this.journal = EMPTY_JOURNAL;
   }
 
   private readonly writeChanges = createSerialTask(async () => {
@@ -71,10 +74,11 @@ export class ReplicaStorage implements Storage {
       return;
     }
     const parts = splitReplica(replica);
-    const changedParts = [...parts].filter(
-      ([name, value]) => !shallowEqual(this.storedParts.get(name), value),
+    const { changedParts, removedNames, journal } = planWrite(
+      this.storedParts,
+      this.journal,
+      parts,
     );
-    const removedNames = [...this.storedParts.keys()].filter(name => !parts.has(name));
     if (changedParts.length === 0 && removedNames.length === 0) {
       this.unsavedReplica = null;
       return;
@@ -87,6 +91,7 @@ export class ReplicaStorage implements Storage {
       throw error;
     }
     this.storedParts = parts;
+    this.journal = journal;
     if (this.unsavedReplica === replica) {
       this.unsavedReplica = null;
     }

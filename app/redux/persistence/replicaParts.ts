@@ -12,8 +12,22 @@ type StoreHeader = Omit<StoreData, 'items' | 'auditLines'>;
 
 const LIST_CHUNK_SIZE = 100;
 
+const BUCKET_PART_PREFIXES = ['items/', 'lines/'];
+export const JOURNAL_PART_PREFIX = 'journal/';
+
 /** The name prefixes of the parts that can be downloaded again. */
-export const CACHE_PART_PREFIXES = ['storeHeader', 'syncedAuditIds', 'items/', 'lines/'];
+export const CACHE_PART_PREFIXES = [
+  'storeHeader',
+  'syncedAuditIds',
+  ...BUCKET_PART_PREFIXES,
+  JOURNAL_PART_PREFIX,
+];
+
+export const isBucketPart = (name: string): boolean =>
+  BUCKET_PART_PREFIXES.some(prefix => name.startsWith(prefix));
+
+export const isCachePart = (name: string): boolean =>
+  CACHE_PART_PREFIXES.some(prefix => name.startsWith(prefix));
 
 function addList(parts: Parts, name: string, values: readonly unknown[]): void {
   splitIntoChunks(values, LIST_CHUNK_SIZE).forEach((chunk, index) =>
@@ -68,9 +82,7 @@ function joinStoreData(parts: Parts): StoreData {
 
 /** Omits a cache that has a damaged part, so that it is downloaded again. Throws for other damage. */
 export function joinReplica({ parts, damagedNames }: StoredParts): PersistedReplica {
-  const lostName = damagedNames.find(
-    name => !CACHE_PART_PREFIXES.some(prefix => name.startsWith(prefix)),
-  );
+  const lostName = damagedNames.find(name => !isCachePart(name));
   if (lostName) {
     throw new Error(`The replica's part ${lostName} is damaged`);
   }
