@@ -171,8 +171,11 @@ describe('token renewal', () => {
     expect(phone.device.token === 'renewed').toBe(isRenewed);
   });
 
-  it('is tried again after a failure', async () => {
-    await launchWithTokenAge(25, failWithStatus(503), renewToken);
+  it.each([
+    ['status 503', failWithStatus(503)],
+    ['the page of a captive portal', async () => ({ status: 200, data: '<h1>Wi-Fi</h1>' })],
+  ])('is tried again after %s', async (_name, fault) => {
+    await launchWithTokenAge(25, fault, renewToken);
 
     expect(phone.device.token).toBe('renewed');
   });

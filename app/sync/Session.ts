@@ -12,6 +12,7 @@ import {
 import type { Device } from '@app/device/types';
 import { openPersistentStore } from '@app/redux/store';
 
+import { requireApiResponse } from './requireApiResponse';
 import {
   type Credentials,
   deleteCredentials,
@@ -236,7 +237,7 @@ export class Session {
       return;
     }
     try {
-      const { data } = await refreshToken({ client: account.client });
+      const { data } = requireApiResponse(await refreshToken({ client: account.client }));
       // A password change in the meantime has revoked the renewed token too.
       if (account === this.account && account.credentials.token === token) {
         await this.replaceToken(data.token);
