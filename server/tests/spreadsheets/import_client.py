@@ -62,9 +62,9 @@ class ImportClient:
         user.create_store()
         return cls(user)
 
-    def post_file(self, content):
+    def post_file(self, content, file_name="stock"):
         data = content.encode() if isinstance(content, str) else content
-        files = {"file": ("stock", data)}
+        files = {"file": (file_name, data)}
         return self.user.post(f"{self.user.store_path}/imports", files=files)
 
     def preview_file(self, content, **changes):

@@ -64,6 +64,12 @@ def test_utf_8_names_are_read_in_any_script(importer, name):
     assert preview["newRows"][0]["name"] == name
 
 
+def test_percent_encoded_file_name_is_decoded(importer):
+    response = importer.post_file(read_sample("clean.csv"), "Bestand%20M%C3%A4rz.csv")
+
+    assert response.json()["fileName"] == "Bestand März.csv"
+
+
 def test_legacy_encoding_is_announced(importer):
     preview = importer.preview_file("Code;Name\nA1;Кольцо".encode("cp1251"))
 
@@ -87,6 +93,11 @@ def test_legacy_encoding_is_announced(importer):
         ("Price (€)", "120", "price"),
         ("Cost price", "80", None),
         ("HUID", "AB12CD", "certificateNo"),
+        ("Qté", "2", "quantity"),
+        ("Q.tà", "2", "quantity"),
+        ("Stück", "2", "quantity"),
+        ("Variant Inventory Qty", "2", "quantity"),
+        ("Prix TTC", "120", "price"),
         ("Größe", "54", "size"),
         ("Description", "Hand made", "notes"),
     ],

@@ -27,6 +27,12 @@ def get_metals(preview):
         ("Gelbgold 585", ("Gold", 14, "Yellow")),
         ("Two-tone gold 750", ("Gold", 18, "Two-tone")),
         ("18K white gold, rhodium plated", ("Gold", 18, "White")),
+        ("18K W/G", ("Gold", 18, "White")),
+        ("Gold/18K", ("Gold", 18, "")),
+        ("916/22K", ("Gold", 22, "")),
+        ("585er Gold", ("Gold", 14, "")),
+        ("Weißgold 585/000 rhodiniert", ("Gold", 14, "White")),
+        ("Or 750 millièmes", ("Gold", 18, "")),
         ("Gold 999.9", ("Gold", 24, "")),
         ("SV925", ("Silver", None, "")),
         ("sterling silver", ("Silver", None, "")),
@@ -57,6 +63,7 @@ def test_fineness_gives_the_karat(importer):
         {"metal": "950/1000"},
         {"name": "Diamond ring 0.50 ct"},
         {"name": "Diamond ring 0.750"},
+        {"name": "Studs 1/10 ct"},
         {"name": "Amethyst 18 ct pendant"},
         {"name": "Chain 750 mm"},
         {"name": "Chain 37.5"},
@@ -79,6 +86,16 @@ def test_text_that_names_no_metal_needs_a_default(importer, cells):
         ({"name": "18K gold plated 925 hoops"}, ("Silver", None, "")),
         ({"name": "18K gold plated hoops"}, ("Gold plated", None, "")),
         ({"name": "Silver-plated tray"}, ("Silver plated", None, "")),
+        ({"name": "Bracciale placcato oro 18k"}, ("Gold plated", None, "")),
+        ({"name": "Anillo baño de oro 18k"}, ("Gold plated", None, "")),
+        ({"name": "Kette Silber vergoldet"}, ("Silver", None, "")),
+        ({"name": "Sterling silver vermeil hoops"}, ("Silver", None, "")),
+        ({"name": "10ct tennis bracelet 14k"}, ("Gold", 14, "")),
+        ({"name": "10ct tennis bracelet, 18ct white gold"}, ("Gold", 18, "White")),
+        ({"name": "خاتم ذهب", "العيار": "21"}, ("Gold", 21, "")),
+        ({"metal": "14K Green"}, ("Gold", 14, "Green")),
+        ({"metal": "Or gris", "titre": "750"}, ("Gold", 18, "White")),
+        ({"material": "GG", "legierung": "585/-"}, ("Gold", 14, "Yellow")),
         ({"name": "Hoops 18KGP"}, ("Gold plated", None, "")),
         ({"name": "Gold-look chain 18K", "metal": "Steel"}, ("Steel", None, "")),
         ({"metal": "Rolled gold", "karat": "9"}, ("Gold plated", None, "")),
@@ -108,3 +125,29 @@ def test_contradictory_karat_is_invalid(importer, metal, karat, expected):
     preview = preview_row(importer, metal=metal, karat=karat)
 
     assert select_values(preview["invalidRows"], "column", "message") == [("karat", expected)]
+
+
+@pytest.mark.parametrize("metal", ["22K antique", "SS/14K"])
+def test_karat_of_an_unnamed_metal_is_invalid(importer, metal):
+    preview = preview_row(importer, metal=metal)
+
+    assert select_values(preview["invalidRows"], "column", "message") == [
+        ("metal", "Name the metal too, such as gold or silver")
+    ]
+
+
+@pytest.mark.parametrize(
+    ("heading", "name", "expected"),
+    [
+        ("GOLD 18K", "Ring", ("Gold", 18, "")),
+        ("SILVER ARTICLES", "Payal", ("Silver", None, "")),
+        ("GOLD 18K", "Ring 14K", ("Gold", 14, "")),
+        ("SILVER\nRINGS", "Ring", ("Gold", 22, "")),
+    ],
+)
+def test_nearest_heading_ranks_between_row_and_defaults(importer, heading, name, expected):
+    content = f"Tag,Item,Location\n{heading}\nT1,{name},Safe"
+
+    preview = importer.preview_file(content, defaults={"metalType": "Gold", "karat": 22})
+
+    assert get_metals(preview) == [expected]

@@ -25,6 +25,8 @@ def preview_column(importer, header, *texts):
         ("Price", "1\u00a0250,50 €", "price", 1250.5),
         ("Price", "Rs. 1,25,000/-", "price", 125000),
         ("Price", "CHF 1'250.-", "price", 1250),
+        ("Price", "KD 120.50", "price", 120.5),
+        ("Qty", "1 pr", "quantity", 1),
         ("Qty", "12.0", "quantity", 12),
         ("Qty", "3 pcs", "quantity", 3),
         ("Qty", "0", "quantity", 0),

@@ -29,6 +29,8 @@ class Row(NamedTuple):
     cells: list[Cell]
     # The number of cells in the file, which includes trailing empty ones.
     width: int
+    # The nearest group heading above, once `split_report_rows` has found it.
+    heading: str = ""
 
     def get_cell(self, index: int) -> Cell:
         return self.cells[index] if index < len(self.cells) else ""

@@ -33,32 +33,36 @@ FIELD_LABELS: dict[ImportField, str] = {
 HEADER_ALIASES: dict[ImportField, str] = {
     "productCode": "product code, item code, sku, sku code, variant sku, stock code, code, "
     "article code, stock no, item id, product id, reference, ref, ref no, artikelnummer, codigo, "
-    "codice, referencia",
+    "codice, referencia, artikel nr, art nr, الكود",
     "productNo": "product no, item no, article no",
     "name": "name, product name, item name, title, item, product, ornament, particulars, article, "
     "bezeichnung, designation, nom, nombre, nome, item description, product description, "
-    "description, desc, descripcion, descrizione, beschreibung",
+    "description, desc, descripcion, descrizione, beschreibung, الصنف",
     "category": "category, product category, item category, product type, item type, type, "
     "item group, group, kategorie, categorie, categoria",
     "metalType": "metal type, metal, metal name, material, alloy, metall, metallo, legierung",
     "karat": "karat, karats, karatage, purity, gold purity, metal purity, gold karat, fineness, "
-    "kt, k, touch, feingehalt, titre, titolo, quilates, carat, carats, ct",
+    "kt, k, touch, feingehalt, legierung, titre, titolo, quilates, carat, carats, ct, العيار",
     "colour": "metal colour, gold colour, colour, tone, farbe, couleur, colore",
     "grossWeightG": "gross weight, gr weight, grs weight, g weight, weight gross, gross, gw, "
-    "weight, item weight, unit weight, grams, gewicht, bruttogewicht, poids, poids brut, peso",
+    "weight, item weight, unit weight, grams, gewicht, bruttogewicht, poids, poids brut, peso, "
+    "الوزن",
     "netWeightG": "net weight, nett weight, nt weight, n weight, weight net, net, nw, "
     "metal weight, gold weight, nettogewicht, poids net, peso neto, peso netto",
     "stoneDetails": "stone details, stones, stone, gemstone, gemstones, gem, stone type, "
     "stone name, stone description, diamond details, steine, pierres",
     "size": "size, ring size, bangle size, length, grosse, taille, talla, misura",
     "price": "price, retail price, selling price, tag price, unit price, sale price, sales price, "
-    "variant price, retail, mrp, rrp, preis, prix, precio, prezzo",
+    "variant price, retail, mrp, rrp, preis, verkaufspreis, vk, vk preis, prix, prix ttc, "
+    "prix de vente, precio, pvp, prezzo, السعر",
     "certificateNo": "certificate no, certificate, certificate id, cert no, cert, huid, huid no, "
     "hallmark id, hallmark no",
     "location": "location, location name, showcase, tray, tray no, counter, counter name, "
-    "counter no, drawer, shelf, bin, box, box no, lagerort, standort, emplacement, ubicacion",
+    "counter no, drawer, shelf, bin, box, box no, lagerort, standort, emplacement, ubicacion, "
+    "branch",
     "quantity": "quantity, qty, quantity on hand, qty on hand, on hand, stock qty, "
-    "stock quantity, stock, menge, anzahl, bestand, quantite, cantidad, quantita",
+    "stock quantity, variant inventory qty, stock, menge, anzahl, bestand, stuck, quantite, qte, "
+    "cantidad, quantita, qta, الكمية",
     "status": "status, stock status, item status",
     "rfidTagId": "rfid tag id, rfid, rfid tag, rfid id, rfid no, rfid code, rfid tag no, epc",
     "barcodeId": "barcode id, barcode, barcode no, variant barcode, ean, ean 13, upc, gtin, "

@@ -23,8 +23,10 @@ KNOWN_FINENESSES = {*KARAT_BY_FINENESS, *SHARED_FINENESSES, *SILVER_FINENESSES}
 
 METAL_WORDS = {
     "Nickel silver": compile_pattern(r"\b(german|nickel) silver\b"),
-    GOLD: compile_pattern(r"\b(gelb|wei(ß|ss)|ros[eé]|rot|white|yellow)?gold(?![a-z])|\boro\b"),
-    "Silver": compile_pattern(r"\b(silver|sterling|silber|argento?|plata)(?![a-z])"),
+    GOLD: compile_pattern(
+        r"\b(gelb|wei(ß|ss)|ros[eé]|rot|white|yellow)?gold(?![a-z])|\b(oro|ذهب)\b"
+    ),
+    "Silver": compile_pattern(r"\b(silver|sterling|silber|argento?|plata|فضة)(?![a-z])"),
     "Platinum": compile_pattern(r"\bplatin(um|e|o)?(?![a-z])"),
     "Palladium": compile_pattern(r"\bpalladium(?![a-z])"),
     "Steel": compile_pattern(r"\b(stainless|steel|edelstahl|acier)\b"),
@@ -39,26 +41,29 @@ METAL_SYMBOLS = {
 }
 COLOUR_WORDS = {
     **dict.fromkeys(["yellow", "gelb", "jaune", "amarillo", "giallo"], "Yellow"),
-    **dict.fromkeys(["white", "weiss", "weiß", "blanc", "blanco", "bianco"], "White"),
+    **dict.fromkeys(["white", "weiss", "weiß", "blanc", "blanco", "bianco", "gris"], "White"),
     **dict.fromkeys(["rose", "rosé", "rosa", "pink", "red", "rot"], "Rose"),
+    "green": "Green",
 }
 COLOUR_CODES = {
-    **dict.fromkeys(["y", "yg"], "Yellow"),
+    **dict.fromkeys(["y", "yg", "gg"], "Yellow"),
     **dict.fromkeys(["w", "wg"], "White"),
     **dict.fromkeys(["r", "rg", "pg"], "Rose"),
     "tt": "Two-tone",
 }
 
 COLOUR_CODE = r"(?:(?P<code>[ywr]g?|pg|tt|g|p)| (?P<spaced_code>[ywrp]g|tt))?(?![a-z\d])"
+# Not the end of a decimal or of a fraction such as `1/10 ct`.
 KARAT = compile_pattern(
-    r"(?<![\d.,/])(?:(?P<karat>\d{1,2})[ -]?(?P<unit>karat|carat|kt|ct|k)s?(?:\d{3})?"
+    r"(?<![\d.,])(?<!\b\d/)(?<!\b\d\d/)"
+    r"(?:(?P<karat>\d{1,2})[ -]?(?P<unit>karat|carat|kt|ct|k)s?(?:\d{3})?"
     rf"|\bk(?P<japanese_karat>\d{{1,2}}))(?:gp|gf|gep)?{COLOUR_CODE}"
 )
 # Not part of a code (`RG-750`, `No. 585`), a price or a measurement.
 FINENESS = compile_pattern(
     rf"(?<![\w.#$£€-])(?<!\d,)(?<!no\. )(?<!no )(?:(?P<symbol>{'|'.join(METAL_SYMBOLS)}) ?)?"
     r"(?P<digits>\d{3}(?:[.,]\d)?|\d\d[.,]\d\d?|0?[.,]\d{3}|9999|\d\d(?= ?%))"
-    rf"(?: ?(?:/ ?1000|[%‰]|kdm|hm|bis))?{COLOUR_CODE}"
+    rf"(?: ?(?:/ ?1?000|[%‰]|milli[eè]mes|(?<! )er|kdm|hm|bis))?{COLOUR_CODE}"
     r"(?![.,]\d| ?(?:[mc]m|ml|mg|g|gms?|gr|grams?|cts?|inch|pcs)\b|\")"
 )
 COLOUR = compile_pattern(rf"\b({'|'.join(COLOUR_WORDS)})(?=\b|gold)")
@@ -66,9 +71,13 @@ GOLD_COLOUR = compile_pattern(rf"{COLOUR.pattern}[ -]?(?:\d+ ?(?:k|kt|ct) )?gold
 IMITATION_MARK = compile_pattern(
     r"(\b|(?<=\dk))(gp|gf|gep|hge|rgp)\b"
     r"|\b(gilt|gilded|vergoldet|plaqué|rolled gold|gold (plate|plating|over|overlay|finish))\b"
+    r"|\b(verguld|(placcat[oaie]|chapad[oa]s?|bañad[oa]s?|baño) (in |en |de )?oro)\b"
 )
+# The metal before one of these is the coating, unlike the one before "gilt" or "vermeil".
+COATING_SUFFIX = compile_pattern("plated|filled|toned?")
+SLASHED_COLOUR_CODE = compile_pattern(r"\b([ywrp])/(g)\b")
 # Rhodium is the usual finish of solid white gold and silver.
-RHODIUM_FINISH = compile_pattern(r"\brhodium[ -]?plated\b")
+RHODIUM_FINISH = compile_pattern(r"\b(rhodium[ -]?plated|rhodiniert|rhodié|rodia[td]o)\b")
 STONE = compile_pattern(
     r"\b(dia|diamonds?|sapphires?|rub(y|ies)|emeralds?|amethyst|topaz|opal|garnet|aquamarine"
     r"|tanzanite|citrine|tourmaline|peridot|morganite|moissanite|quartz|zirconia|cz|solitaire"
@@ -111,14 +120,23 @@ def _get_karat(match: re.Match[str]) -> int:
     return int(match["karat"] or match["japanese_karat"])
 
 
+def _has_carat_unit(match: re.Match[str]) -> bool:
+    return (match["unit"] or "").lower().startswith("c")
+
+
 def _is_gold_karat(match: re.Match[str]) -> bool:
     """Tell a karat in an item's name from a stone's weight in carats."""
     if _get_karat(match) not in KARAT_BY_FINENESS.values():
         return False
-    if not (match["unit"] or "").lower().startswith("c") or not STONE.search(match.string):
+    if not _has_carat_unit(match) or not STONE.search(match.string):
         return True
     follows_gold = match.string[: match.start()].lower().endswith("gold ")
     return follows_gold or bool(GOLD_NEXT.match(match.string, match.end()))
+
+
+def _rank_karat(match: re.Match[str]) -> tuple[bool, bool]:
+    """Rank `14k` above `10ct` in `10ct tennis bracelet, 14k gold`."""
+    return bool(GOLD_NEXT.match(match.string, match.end())), not _has_carat_unit(match)
 
 
 def _get_fineness(match: re.Match[str]) -> int:
@@ -155,11 +173,12 @@ def _find_colour(text: str, purities: list[re.Match[str]], pattern: re.Pattern[s
 
 def _parse_text(text: str, *, is_name: bool) -> MetalText:
     text = RHODIUM_FINISH.sub("", " ".join(unicodedata.normalize("NFKC", text).split()))
+    text = SLASHED_COLOUR_CODE.sub(r"\1\2", text)
     karats = (match for match in KARAT.finditer(text) if not is_name or _is_gold_karat(match))
     finenesses = (
         match for match in FINENESS.finditer(text) if _is_fineness(match, is_name=is_name)
     )
-    karat, fineness = next(karats, None), next(finenesses, None)
+    karat, fineness = max(karats, key=_rank_karat, default=None), next(finenesses, None)
     purities = [match for match in (karat, fineness) if match]
     metals = _find_metals(text, fineness)
     colour = _find_colour(text, purities, GOLD_COLOUR if is_name else COLOUR)
@@ -189,8 +208,10 @@ def _find_plated_metals(
     plating: re.Match[str], metals: list[str], fineness: re.Match[str] | None
 ) -> list[str]:
     """Return the metal under the plating or, if `metals` has none, a name like `Silver plated`."""
-    preceding_words = plating.string[: plating.start()].replace("-", " ").split()
-    coatings = [*_find_metals("".join(preceding_words[-1:]), None), GOLD]
+    coatings = [GOLD]
+    if COATING_SUFFIX.fullmatch(plating[0]):
+        preceding_words = plating.string[: plating.start()].replace("-", " ").split()
+        coatings += _find_metals("".join(preceding_words[-1:]), None)
     if fineness and _get_fineness(fineness) in SILVER_FINENESSES:
         metals = [*metals, "Silver"]
     base_metals = [metal for metal in metals if metal not in coatings]

@@ -26,7 +26,12 @@ def _get_metal_name(text: str, parsed: MetalText, listed_metals: Mapping[str, st
         return listed_metal
     if parsed.is_fully_parsed:
         return parsed.metal or parsed.implied_metal
-    return PLATED_GOLD if parsed.is_imitation and is_gold(text) else text
+    if parsed.is_imitation:
+        return PLATED_GOLD if is_gold(text) else text
+    # Kept as typed, `22K antique` would be a non-gold metal and lose its karat.
+    if (parsed.metal or parsed.implied_metal) == GOLD and not is_gold(text):
+        raise InvalidRowError("metalType", "Name the metal too, such as gold or silver")
+    return text
 
 
 def _get_colour_name(text: str) -> str:

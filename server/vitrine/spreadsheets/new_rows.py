@@ -10,6 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 from vitrine.items.metals import is_gold
 from vitrine.items.schemas import Code
 from vitrine.spreadsheets.fields import InvalidRowError
+from vitrine.spreadsheets.metal_text import MetalText, parse_item_name
 from vitrine.spreadsheets.metal_values import MetalCells, iterate_descriptions
 from vitrine.spreadsheets.plans import ImportOptions
 from vitrine.spreadsheets.schemas import ImportField
@@ -55,14 +56,14 @@ class NewRowCompleter:
         self.needed_default_counts: Counter[ImportField] = Counter()
 
     def complete_values(
-        self, values: FieldValues, metal_cells: MetalCells, notices: set[str]
+        self, values: FieldValues, metal_cells: MetalCells, heading: str, notices: set[str]
     ) -> FieldValues:
         values = {"quantity": 1} | {
             field: value for field, value in values.items() if value is not None
         }
         if "location" not in values:
             values["location"] = self._use_default("location", self._default_location, notices)
-        self._complete_metal(values, metal_cells, notices)
+        self._complete_metal(values, metal_cells, parse_item_name(heading), notices)
         if values["location"] is None:
             raise InvalidRowError("location", "No location is given. Choose a default location")
         self._complete_identifiers(values, notices)
@@ -75,12 +76,17 @@ class NewRowCompleter:
         notices.add(f"Default {field.removesuffix('Type')} used")
         return default
 
-    def _complete_metal(self, values: FieldValues, cells: MetalCells, notices: set[str]) -> None:
-        metal = values["metalType"] = cells.metal or self._derive_metal(values, cells, notices)
+    def _complete_metal(
+        self, values: FieldValues, cells: MetalCells, heading: MetalText, notices: set[str]
+    ) -> None:
+        metal = cells.metal or self._derive_metal(values, cells, heading, notices)
+        values["metalType"] = metal
         karat = cells.get_karat(metal)
         if karat is None and is_gold(metal):
             if karat := _find_first(text.gold_karat for text in iterate_descriptions(values)):
                 notices.add("Karat read from the name or description")
+            elif karat := heading.gold_karat:
+                notices.add("Karat read from the heading above")
             else:
                 karat = self._use_default("karat", self._options.defaults.karat, notices)
         values["karat"] = karat
@@ -92,7 +98,9 @@ class NewRowCompleter:
                 notices.add("Colour read from the name or description")
         values["colour"] = colour or ""
 
-    def _derive_metal(self, values: FieldValues, cells: MetalCells, notices: set[str]) -> str:
+    def _derive_metal(
+        self, values: FieldValues, cells: MetalCells, heading: MetalText, notices: set[str]
+    ) -> str:
         descriptions = list(iterate_descriptions(values))
         named_metal = _find_first(text.metal for text in descriptions)
         if named_metal is None and cells.implied_metal is None:
@@ -103,6 +111,9 @@ class NewRowCompleter:
         if cells.implied_metal:
             notices.add("Metal read from the purity")
             return cells.implied_metal
+        if heading_metal := heading.metal or heading.implied_metal:
+            notices.add("Metal read from the heading above")
+            return heading_metal
         metal = self._use_default("metalType", self._options.defaults.metal_type, notices)
         if metal is None:
             raise InvalidRowError("metalType", "No metal is given. Choose a default metal")

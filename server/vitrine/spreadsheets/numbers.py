@@ -16,13 +16,16 @@ GRAMS_PER_UNIT = {
     "tola": Decimal("11.6638038"),
 }
 OUNCE_UNITS = {"oz", "ounce", "ounces"}
-QUANTITY_UNIT = re.compile(r"((pc|piece|no|pair)s?|ea|x|stk)?\.?", re.IGNORECASE)
+QUANTITY_UNIT = re.compile(r"((pc|piece|no|pair|pr|set)s?|ea|x|stk)?\.?", re.IGNORECASE)
 THOUSANDTH = Decimal("0.001")
 MAX_DIGIT_COUNT = 20
 MAX_TEXT_LENGTH = 60
 
 # LAC, MIL and MIO look like currency codes, but multiply the number.
-CURRENCY = r"[A-Z]{0,2}[$£¥\u20a0-\u20c0]|(?!LAC|MI[LO])[A-Z]{3}|(?i:rs|kr|fr|dhs?|zł)\.?|/-"
+CURRENCY = (
+    r"[A-Z]{0,2}[$£¥\u20a0-\u20c0]|(?!LAC|MI[LO])[A-Z]{3}"
+    r"|(?i:rs|kr|fr|dhs?|zł|kd|bd|sr|qr|ro)\.?|/-"
+)
 PRICE_UNIT = re.compile(f"({CURRENCY}){{0,2}}")
 # Spaces and apostrophes only ever group digits.
 SEPARATORS = str.maketrans({"'": "", "\u2019": "", "\u066c": "", "\u066b": ".", "\u2212": "-"})

@@ -11,6 +11,7 @@ from vitrine.spreadsheets.tables import SAMPLE_ROW_COUNT, Table
 
 # In a narrower list, a row with one value is an item and not a heading.
 MIN_REPORT_WIDTH = 3
+HEADING_REASON = "Heading"
 
 TOTAL_WORD = r"((grand|sub|sous)[ -]?)?(totals?|totale|summe|zwischensumme|gesamt|sum)"
 TOTAL_LABEL = re.compile(rf"^\W*{TOTAL_WORD}(\s|\W*$)|\s{TOTAL_WORD}\W*$", re.IGNORECASE)
@@ -70,15 +71,18 @@ def split_report_rows(
         ):
             return "Total"
         if is_report and len(cells) == 1:
-            return "Heading"
+            return HEADING_REASON
         return None if cells else "Nothing in the chosen columns"
 
     item_rows: list[Row] = []
     skipped_rows = []
+    heading = ""
     for row in table.rows:
         if reason := find_skip_reason(row, len(item_rows)):
             text = truncate_text(" · ".join(format_cell(cell) for cell in row.cells if cell != ""))
             skipped_rows.append(SkippedImportRow(row_number=row.number, reason=reason, text=text))
+            if reason == HEADING_REASON:
+                heading = text
         else:
-            item_rows.append(row)
+            item_rows.append(row._replace(heading=heading) if heading else row)
     return item_rows, skipped_rows

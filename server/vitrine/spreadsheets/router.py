@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Sequence
 from typing import Annotated, Any
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response, UploadFile
@@ -46,7 +47,8 @@ def _create_file_response(
 @router.post("/imports", status_code=201, responses={413: {"model": ErrorResponse}})
 def create_import(access: OwnerAccess, file: UploadFile) -> ImportPreview:
     """Read a CSV or XLSX file. The stock does not change until the commit."""
-    return service.create_import(access, file.file, file.filename or "")
+    # React Native's FormData percent-encodes `filename`.
+    return service.create_import(access, file.file, unquote(file.filename or ""))
 
 
 @router.patch("/imports/{import_id}")

@@ -92,7 +92,7 @@ class RowResolver:
             notices.clear()
             resolved_row = self._resolve_existing_row(row.number, cells, item, notices)
         else:
-            resolved_row = self._resolve_new_row(row.number, cells, code, notices)
+            resolved_row = self._resolve_new_row(row, cells, code, notices)
         self.notice_counts.update(notices)
         return resolved_row
 
@@ -107,15 +107,15 @@ class RowResolver:
         return derive_product_code(self._parser.parse_cells(identifier_cells, notices), notices)
 
     def _resolve_new_row(
-        self, row_number: int, cells: Cells, code: str | None, notices: set[str]
+        self, row: Row, cells: Cells, code: str | None, notices: set[str]
     ) -> NewRow:
         values = self._parser.parse_cells(cells, notices)
         values["productCode"] = code
         metal_cells = MetalCells(values, self.names.spellings["metalType"])
-        values = self.completer.complete_values(values, metal_cells, notices)
+        values = self.completer.complete_values(values, metal_cells, row.heading, notices)
         self.names.unify_spellings(values, {})
         item = validate_values(values, self.names.get_location_id(values["location"]))
-        self._reserve_identifiers(row_number, values, None)
+        self._reserve_identifiers(row.number, values, None)
         self.names.add_names(values)
         return NewRow(values, item)
 
