@@ -25,7 +25,7 @@ interface Measure {
 const NUMBER = '(?:\\d+(?:[.,]\\d+)?|\\.\\d+)';
 const GRAM_UNIT = ' ?(?:g|gr|gms?|grams?|grammes?)';
 const CARAT_UNIT = ' ?(?:ct[sw]?|carats?)';
-const PRICE_NUMBER = '\\d+(?:[.,]\\d+)*k?';
+const PRICE_NUMBER = '\\d+(?:[.,]\\d+)*(?:k| ?lakhs?)?';
 const CURRENCY_PREFIX = '(?:[$£€¥₹]|rs\\.?) ?';
 const CURRENCY_SUFFIX =
   ' ?(?:[$£€¥₹]|aed|aud|cad|chf|eur|gbp|inr|sar|usd|(?:dirham|dollar|euro|pound|rupee)s?)';
@@ -57,9 +57,12 @@ const COMPARISONS: { label: string; pattern: string; getBounds(amount: number): 
 
 const parseDecimal = (text: string): number => parseFloat(text.replace(',', '.'));
 
-/** `1,500`, `1.500`, `1.5k` and `€1500` are all 1500; `1,50,000` is 150000. */
+/** `1,500`, `1.500`, `1.5k` and `€1500` are all 1500; `1,50,000` and `1.5 lakh` are 150000. */
 function parsePrice(text: string): number {
   const digits = text.replace(/^\D+/, '').replace(/[.,](?=\d{3}(?!\d)|\d{2},)/g, '');
+  if (/lakh/i.test(digits)) {
+    return Math.round(parseDecimal(digits) * 100_000);
+  }
   return parseDecimal(digits) * (/\dk/i.test(digits) ? 1000 : 1);
 }
 

@@ -15,6 +15,9 @@ import { memoizeByText, normalizeWords } from './words';
 
 export const PLATING_PATTERN = /plated|filled|vermeil|(gold|silver)[ -]?tone/i;
 
+// Only these bound a karat range, so that `10k-20k` stays a price range.
+const COMMON_KARAT = '(9|10|14|18|21|22|24)';
+
 const KARATS_BY_FINENESS: Record<string, number> = {
   333: 8,
   375: 9,
@@ -67,6 +70,15 @@ function createKaratCriterion(phrase: string, karat: number, label = `${karat}K`
   };
 }
 
+function createKaratRangeCriterion(karats: number[]): Criterion {
+  const [min, max] = [Math.min(...karats), Math.max(...karats)];
+  return {
+    label: `${min}K–${max}K`,
+    rankEntry: ({ item: { karat } }) =>
+      karat !== null && karat >= min && karat <= max ? FULL_MATCH : NO_MATCH,
+  };
+}
+
 /** The colour must be the gold's: a yellow gold ring with a rose quartz is not rose gold. */
 function createGoldColourCriterion(colour: string): Criterion {
   const normalizeColour = memoizeByText(text => normalizeWords(text).replace(' pink ', ' rose '));
@@ -83,6 +95,10 @@ function createGoldColourCriterion(colour: string): Criterion {
 }
 
 export const METAL_RULES: PhraseRule[] = [
+  definePhraseRule(
+    `${COMMON_KARAT}(?:kt?)?(?: ?[-–] ?| to )${COMMON_KARAT} ?(?:kt?|karats?)`,
+    ([, ...karats]) => createKaratRangeCriterion(karats.map(Number)),
+  ),
   definePhraseRule('(2[0-4]|1\\d|[1-9])[ -]?(?:kt?|karats?)', ([phrase, karat]) =>
     createKaratCriterion(phrase!, Number(karat)),
   ),

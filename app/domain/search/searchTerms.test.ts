@@ -10,6 +10,9 @@ it.each([
   ['chain,22k, 45 cm', ['Chain', '22K', '45 cm']],
   ['bangle 18-22 g', ['Bangle', '18–22 g']],
   ['18k and 22k', ['18K', '22K']],
+  ['18k-22k ring', ['18K–22K', 'Ring']],
+  ['10k-20k ring', ['10,000 EUR – 20,000 EUR', 'Ring']],
+  ['under 1.1 lakh', ['Under 110,000 EUR']],
   ['size 6 10g', ['Size 6', '10 g']],
   ['  ', []],
 ])('reads "%s" as %j', (text, expectedLabels) => {

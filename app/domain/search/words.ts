@@ -30,7 +30,7 @@ export const normalizeWords = memoizeByText(text => {
     .normalize('NFD')
     .replace(IGNORED_MARKS, '')
     .replace(/[ßæœøłı]/g, letter => BASE_LETTERS[letter]!)
-    .replace(/\bear[ -]ring/g, 'earring')
+    .replace(/\bear(?:[ -]r)?ing/g, 'earring')
     .match(WORD);
   return words ? ` ${words.join(' ')} ` : '';
 });
