@@ -11,6 +11,7 @@ export function EmailField<Values extends FieldValues, Output>(
   return (
     <TextField
       label="E-mail"
+      placeholder="name@example.com"
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
