@@ -1,5 +1,6 @@
 """Seeds a store with stock, two logins, some history and two past audits."""
 
+import gc
 from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID
@@ -11,7 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from dev.server.sample_items import generate_items
 from vitrine.audits import service as audits
 from vitrine.audits.entries import record_entries
-from vitrine.audits.lines import find_lines
+from vitrine.audits.models import AuditLineRow
 from vitrine.audits.schemas import MAX_BATCH_SIZE, AuditCreate, EntryBatch, ScanEntry
 from vitrine.auth.models import UserRow
 from vitrine.auth.schemas import SignUpRequest
@@ -70,14 +71,15 @@ def _run_audit(
     with time_machine.travel(started_at) as clock:
         audits.start_audit(owner, request)
         clock.shift(timedelta(minutes=20))
+        lines = select(AuditLineRow.id, AuditLineRow.barcode_id, AuditLineRow.expected_qty)
         tags = [
-            line.barcode_id or ""
-            for line in find_lines(owner.session, audits.get_audit_row(owner, request.id))
+            line.barcode_id
+            for line in owner.session.execute(lines.filter_by(audit_id=request.id))
             for _ in range(line.expected_qty - (line.id in missed_item_ids))
-        ]
-        scans = [ScanEntry(tag=tag) for tag in tags + extra_tags]
-        for start in range(0, len(scans), MAX_BATCH_SIZE):
-            batch = EntryBatch(scans=[*scans[start : start + MAX_BATCH_SIZE]])
+        ] + extra_tags
+        for start in range(0, len(tags), MAX_BATCH_SIZE):
+            batch_tags = tags[start : start + MAX_BATCH_SIZE]
+            batch = EntryBatch(scans=[ScanEntry(tag=tag) for tag in batch_tags])
             record_entries(staff, request.id, batch)
         clock.shift(timedelta(minutes=25))
         audits.close_audit(owner, request.id)
@@ -87,14 +89,14 @@ def _seed_history(owner: StoreContext, staff: StoreContext, item_count: int) -> 
     today = get_current_time().replace(hour=9, minute=0, second=0)
     location_ids = [create_location(owner, LocationCreate(name=name)).id for name in LOCATION_NAMES]
     stock = generate_items(SEED, item_count, location_ids)
+    # Otherwise each full garbage collection traverses `stock`, which takes seconds at 50,000 items.
+    gc.freeze()
     delivery_size = item_count // 30 + 1
     for index, start in enumerate(range(0, item_count, delivery_size)):
         delivered_at = today - timedelta(days=130 - 3 * index)
-        delivery = stock[start : start + delivery_size]
-        for item in delivery:
-            item.occurred_at = delivered_at
+        delivery = [item.model_dump_json() for item in stock[start : start + delivery_size]]
         with time_machine.travel(delivered_at):
-            insert_items(owner, delivery)
+            insert_items(owner, delivery, delivered_at)
 
     random = Random(SEED)
     singles = random.sample([item for item in stock if item.quantity == 1], 40)

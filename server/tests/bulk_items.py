@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import event
 
+from vitrine.database import get_current_time
 from vitrine.items.schemas import ItemCreate
 from vitrine.items.writes import insert_items
 from vitrine.stores.access import StoreContext
@@ -16,7 +17,8 @@ def create_items(owner, item_count):
     items = [ItemCreate.model_validate(owner.build_item()) for _ in range(item_count)]
     with owner.client.app.state.session_factory.begin() as session:
         store = session.get_one(StoreRow, UUID(owner.store_id))
-        insert_items(StoreContext(session, store, UUID(owner.user_id), owner.email, "owner"), items)
+        context = StoreContext(session, store, UUID(owner.user_id), owner.email, "owner")
+        insert_items(context, [item.model_dump_json() for item in items], get_current_time())
         announce_revision(session, store.id)
     return [item.model_dump(mode="json", by_alias=True) for item in items]
 

@@ -1,13 +1,15 @@
 """Reads, inserts and updates any number of rows with one statement."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, TypeVar
 
 from pydantic import BaseModel
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
+    ColumnElement,
     Executable,
+    Insert,
     TableValuedAlias,
     cast,
     func,
@@ -34,27 +36,39 @@ def fetch_records(session: Session, schema: type[SchemaT], statement: Executable
     return [schema.model_validate(dict(zip(names, row, strict=True))) for row in rows]
 
 
-def _create_record_set(model: type[Base], rows: Rows) -> TableValuedAlias:
-    """Pass `rows` as one JSON parameter, which PostgreSQL expands with `model`'s column types."""
+def create_record_set(model: type[Base], rows_json: str, names: Iterable[str]) -> TableValuedAlias:
+    """Pass a JSON array as one parameter, which PostgreSQL expands with `model`'s column types."""
     row_type = literal_column(f"NULL::{model.__tablename__}", JSON)
-    rows_json = cast(literal(to_json(rows, by_alias=True).decode()), JSON)
-    return func.json_populate_recordset(row_type, rows_json).table_valued(*rows[0])
+    parameter = cast(literal(rows_json), JSON)
+    return func.json_populate_recordset(row_type, parameter).table_valued(*names)
 
 
-def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
-    """Insert `rows`, which all have the same keys. Omitted columns need a server default."""
+def _serialize_rows(model: type[Base], rows: Rows) -> TableValuedAlias:
+    return create_record_set(model, to_json(rows, by_alias=True).decode(), rows[0])
+
+
+def create_insert(model: type[Base], values: Mapping[str, object]) -> Insert:
+    """Return an INSERT … SELECT of `values`, which are constants or columns of a source table.
+
+    Omitted columns need a server default.
+    """
+    columns = [
+        value if isinstance(value, ColumnElement) else literal(value) for value in values.values()
+    ]
+    return insert(model).from_select(list(values), select(*columns), include_defaults=False)
+
+
+def insert_rows(session: Session, model: type[Base], rows: Rows, **defaults: object) -> None:
+    """Insert `rows`, which all have the same keys, with `defaults` in other columns."""
     if rows:
-        records = _create_record_set(model, rows)
-        session.execute(
-            insert(model).from_select(list(rows[0]), select(records), include_defaults=False)
-        )
+        session.execute(create_insert(model, {**defaults, **_serialize_rows(model, rows).c}))
 
 
 def update_rows(session: Session, model: type[Base], rows: Rows) -> None:
     """Update by primary key. `rows` all have the same keys, the primary key's among them."""
     if rows:
         # Without LIMIT the planner assumes 100 records, and can scan the table to update one row.
-        records = select(_create_record_set(model, rows)).limit(len(rows)).subquery()
+        records = select(_serialize_rows(model, rows)).limit(len(rows)).subquery()
         key_columns = {column.name: column for column in inspect(model).primary_key}
         session.execute(
             update(model)

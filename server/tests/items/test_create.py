@@ -23,6 +23,14 @@ def test_create_item_writes_a_history_entry(staff):
     assert pick_rows(events, "type", "newValue", "userEmail") == [("create", "3", staff.email)]
 
 
+def test_create_item_writes_its_reason_to_the_history(staff):
+    item = staff.create_item(reason="Tag reused from RG-1")
+
+    events = staff.list_events(item)
+
+    assert pick_rows(events, "type", "reason") == [("create", "Tag reused from RG-1")]
+
+
 @pytest.mark.parametrize(
     ("text", "expected_tag"),
     [(" r100 ", "R100"), ("\x00r100\u00a0\r", "R100"), ("]C1B100", "B100"), (" ", None)],

@@ -80,11 +80,8 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
 
     new_item_ids = set(item_ids.values()) - existing_ids
     insert_item_lines(session, audit, is_any_of(ItemRow.id, new_item_ids), is_expected=False)
-    unregistered_rows = [
-        {"store_id": audit.store_id, "audit_id": audit.id, "id": line_id}
-        for line_id in set(unregistered_ids.values()) - existing_ids
-    ]
-    insert_rows(session, AuditLineRow, unregistered_rows)
+    new_rows = [{"id": line_id} for line_id in set(unregistered_ids.values()) - existing_ids]
+    insert_rows(session, AuditLineRow, new_rows, store_id=audit.store_id, audit_id=audit.id)
     return line_ids | item_ids | unregistered_ids
 
 
@@ -163,9 +160,10 @@ def record_entries(context: StoreContext, audit_id: UUID, batch: EntryBatch) -> 
     _update_counts(audit, counts_before, _count_results(lines.values()))
 
     save_lines(session, audit, lines.values(), COUNTED_FIELDS)
-    key = {"store_id": audit.store_id, "audit_id": audit.id}
-    received_rows = [key | {"id": entry_id, "line_id": line_ids[entry_id]} for entry_id in accepted]
-    insert_rows(session, ReceivedEntryRow, received_rows)
+    received_rows = [{"id": entry_id, "line_id": line_ids[entry_id]} for entry_id in accepted]
+    insert_rows(
+        session, ReceivedEntryRow, received_rows, store_id=audit.store_id, audit_id=audit.id
+    )
 
     rejected_entries = [
         RejectedEntry(id=entry.id, message=UNKNOWN_LINE_MESSAGE)

@@ -76,6 +76,7 @@ class ItemCreate(RequestSchema):
     quantity: Quantity = 1
     notes: Notes = ""
     status: ItemStatus | None = Field(default=None, description="Default: `sold` at quantity 0.")
+    reason: Reason = Field(default="", description="For the item's first history entry.")
     occurred_at: OccurredAt = Field(default_factory=get_current_time)
 
 

@@ -44,7 +44,7 @@ def create_item(context: StoreContext, request: ItemCreate) -> Item:
     require_unused_id(context, request.id)
     require_unique_identifiers(context, request)
     require_item_capacity(context, 1)
-    insert_items(context, [request], request.reason)
+    insert_items(context, [request.model_dump_json()], request.occurred_at, request.reason)
     return get_item(context, request.id)
 
 

@@ -11,10 +11,10 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import delete
+from sqlalchemy import Text, case, cast, delete, func
 
 from vitrine.audits.stock_changes import record_stock_changes
-from vitrine.bulk import insert_rows, update_rows
+from vitrine.bulk import Rows, create_insert, create_record_set, insert_rows, update_rows
 from vitrine.database import get_current_time
 from vitrine.items.models import ItemEventRow, ItemRow
 from vitrine.items.queries import is_item
@@ -22,6 +22,7 @@ from vitrine.items.schemas import Item, ItemCreate, ItemEventType
 from vitrine.locations.service import fetch_location_names
 from vitrine.stores.access import StoreContext
 
+NEW_ITEM_FIELDS = [name for name in ItemCreate.model_fields if hasattr(ItemRow, name)]
 EVENT_TYPES: dict[str, ItemEventType] = {
     "quantity": "qty",
     "location_id": "move",
@@ -39,26 +40,27 @@ class ItemChange:
     conflicting_fields: Collection[str] = ()
 
 
-def create_event_row(
-    context: StoreContext, item: Item | ItemCreate, event_type: ItemEventType, **values: object
-) -> dict[str, object]:
-    """Return an `ItemEventRow` for `insert_rows`. `values` replace its defaults."""
+def _create_event_defaults(context: StoreContext) -> dict[str, object]:
     return {
         "store_id": context.store.id,
-        "item_id": item.id,
-        "product_code": item.product_code,
-        "item_name": item.name,
         "user_id": context.user_id,
         "user_email": context.user_email,
-        "type": event_type,
-        "field": "",
         "old_value": "",
         "new_value": "",
         "reason": "",
         "is_conflict": False,
         "at": get_current_time(),
-        **values,
     }
+
+
+def create_event_row(item: Item, event_type: ItemEventType, **values: object) -> dict[str, object]:
+    """Return a row for `insert_events`."""
+    names = {"product_code": item.product_code, "item_name": item.name}
+    return {"item_id": item.id, "type": event_type, **names, **values}
+
+
+def insert_events(context: StoreContext, rows: Rows) -> None:
+    insert_rows(context.session, ItemEventRow, rows, **_create_event_defaults(context))
 
 
 def _format_event_value(value: object, location_names: Mapping[UUID, str]) -> str:
@@ -73,34 +75,39 @@ def _format_event_value(value: object, location_names: Mapping[UUID, str]) -> st
             return str(value)
 
 
-def insert_items(context: StoreContext, items: Sequence[ItemCreate], reason: str = "") -> None:
+def insert_items(
+    context: StoreContext, serialized_items: Sequence[str], occurred_at: datetime, reason: str = ""
+) -> None:
+    """Insert each `ItemCreate.model_dump_json()`. Only PostgreSQL does any work per item."""
     now = get_current_time()
-    item_rows = [
-        {
-            **item.model_dump(exclude={"reason", "occurred_at"}),
-            "store_id": context.store.id,
-            "status": item.status or ("in_stock" if item.quantity else "sold"),
-            "created_by": context.user_id,
-            "created_at": now,
-            "updated_at": now,
-        }
-        for item in items
-    ]
-    event_rows = [
-        create_event_row(
-            context,
-            item,
-            "create",
-            field="quantity",
-            new_value=str(item.quantity),
-            reason=reason,
-            at=item.occurred_at,
-        )
-        for item in items
-    ]
-    insert_rows(context.session, ItemRow, item_rows)
-    insert_rows(context.session, ItemEventRow, event_rows)
-    context.store.item_count += len(items)
+    records = create_record_set(ItemRow, f"[{','.join(serialized_items)}]", NEW_ITEM_FIELDS).c
+    default_status = case((records.quantity > 0, "in_stock"), else_="sold")
+    item_values = {
+        **records,
+        "store_id": context.store.id,
+        "status": func.coalesce(records.status, default_status),
+        "created_by": context.user_id,
+        "created_at": now,
+        "updated_at": now,
+    }
+    items = (
+        create_insert(ItemRow, item_values)
+        .returning(ItemRow.id, ItemRow.product_code, ItemRow.name, ItemRow.quantity)
+        .cte()
+    )
+    event_values = {
+        **_create_event_defaults(context),
+        "item_id": items.c.id,
+        "product_code": items.c.product_code,
+        "item_name": items.c.name,
+        "type": "create",
+        "field": "quantity",
+        "new_value": cast(items.c.quantity, Text),
+        "reason": reason,
+        "at": occurred_at,
+    }
+    context.session.execute(create_insert(ItemEventRow, event_values))
+    context.store.item_count += len(serialized_items)
 
 
 def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[UUID, Item]:
@@ -122,7 +129,6 @@ def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[U
             written_fields.add(name)
             event_rows.append(
                 create_event_row(
-                    context,
                     new_item,
                     EVENT_TYPES.get(name, "edit"),
                     field=to_camel(name),
@@ -136,7 +142,7 @@ def change_items(context: StoreContext, changes: Sequence[ItemChange]) -> dict[U
 
     item_rows = [item.model_dump(include=written_fields) for item in changed_items.values()]
     update_rows(context.session, ItemRow, item_rows)
-    insert_rows(context.session, ItemEventRow, event_rows)
+    insert_events(context, event_rows)
     record_stock_changes(context, changed_items)
     return changed_items
 
@@ -153,8 +159,6 @@ def remove_item(context: StoreContext, item: Item) -> None:
     context.session.execute(delete(ItemRow).where(is_item(context, item.id)))
     context.store.item_count -= 1
     context.add_tombstone("item", item.id)
-    event_row = create_event_row(
-        context, item, "delete", field="quantity", old_value=str(item.quantity)
-    )
-    insert_rows(context.session, ItemEventRow, [event_row])
+    event_row = create_event_row(item, "delete", field="quantity", old_value=str(item.quantity))
+    insert_events(context, [event_row])
     record_stock_changes(context, {item.id: None})

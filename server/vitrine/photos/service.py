@@ -5,13 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from vitrine.bulk import insert_rows
 from vitrine.database import get_current_time
 from vitrine.errors import NotFoundError
-from vitrine.items.models import ItemEventRow, ItemRow
+from vitrine.items.models import ItemRow
 from vitrine.items.queries import get_item, is_item
 from vitrine.items.schemas import Item
-from vitrine.items.writes import create_event_row
+from vitrine.items.writes import create_event_row, insert_events
 from vitrine.photos.encoding import PhotoSize
 from vitrine.photos.storage import get_photo_path
 from vitrine.stores.access import StoreContext
@@ -29,14 +28,13 @@ def set_item_photo(context: StoreContext, item_id: UUID, photo_id: UUID | None) 
         .values(photo_id=photo_id, updated_at=get_current_time())
     )
     event_row = create_event_row(
-        context,
         item,
         "edit",
         field="photo",
         old_value="photo" if item.photo_url else "",
         new_value="photo" if photo_id else "",
     )
-    insert_rows(context.session, ItemEventRow, [event_row])
+    insert_events(context, [event_row])
     return get_item(context, item_id)
 
 

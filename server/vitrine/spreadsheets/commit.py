@@ -35,7 +35,7 @@ def _commit_writes(
         apply_writes(context, writes)
         row.compressed_table = row.compressed_plan = b""
         row.result = ImportResult(
-            created_count=len(writes.new_items),
+            created_count=len(writes.plan.new_items),
             updated_count=len(writes.changes),
             unchanged_count=writes.plan.unchanged_count,
             skipped_count=writes.plan.skipped_count + writes.plan.invalid_count,

@@ -2,17 +2,19 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from itertools import chain
 from typing import TypeVar
 
+from pydantic_core import from_json
 from sqlalchemy import func, select
 
 from vitrine.bulk import insert_rows
-from vitrine.database import is_any_of
+from vitrine.database import get_current_time, is_any_of
 from vitrine.errors import ConflictError, InvalidFieldError
 from vitrine.items.models import ItemRow
 from vitrine.items.queries import ITEM_COLUMNS, find_items
 from vitrine.items.rules import validate_item
-from vitrine.items.schemas import Item, ItemCreate
+from vitrine.items.schemas import Item
 from vitrine.items.service import require_item_capacity
 from vitrine.items.writes import ItemChange, change_items, insert_items
 from vitrine.locations.models import LocationRow
@@ -42,7 +44,6 @@ class StalePreviewError(ConflictError):
 @dataclass(frozen=True)
 class PreparedWrites:
     plan: ImportPlan
-    new_items: list[ItemCreate]
     changes: list[ItemChange]
 
 
@@ -79,7 +80,7 @@ def prepare_writes(context: StoreContext, plan: ImportPlan) -> PreparedWrites:
     changes: list[ItemChange] = []
     for batch in _iterate_batches(plan.updates):
         changes += _prepare_changes(context, list(map(PlannedUpdate.model_validate_json, batch)))
-    return PreparedWrites(plan, list(map(ItemCreate.model_validate_json, plan.new_items)), changes)
+    return PreparedWrites(plan, changes)
 
 
 def _require_free_identifiers(writes: PreparedWrites, recent_items: list[Item]) -> None:
@@ -91,11 +92,10 @@ def _require_free_identifiers(writes: PreparedWrites, recent_items: list[Item]) 
         for field, name in IDENTIFIER_ATTRIBUTES.items()
         if (value := getattr(item, name))
     }
-    for field, name in IDENTIFIER_ATTRIBUTES.items():
-        new_values = [getattr(item, name) for item in writes.new_items]
-        changed_values = [change.values.get(name) for change in writes.changes]
-        for value in filter(None, new_values + changed_values):
-            if code := codes_by_key.get(get_identifier_key(field, value)):
+    changed_values = (change.values for change in writes.changes)
+    for values in chain(map(from_json, writes.plan.new_items), changed_values):
+        for field, name in IDENTIFIER_ATTRIBUTES.items():
+            if code := codes_by_key.get(get_identifier_key(field, values.get(name) or "")):
                 raise StalePreviewError(f"Item {code} has taken a tag or code of this file")
 
 
@@ -129,7 +129,7 @@ def _create_locations(context: StoreContext, writes: PreparedWrites) -> None:
         for location_id, name in writes.plan.new_location_names.items()
         if location_id not in current_names
     }
-    used_ids = {item.location_id for item in writes.new_items} | {
+    used_ids = writes.plan.new_item_location_ids | {
         change.values["location_id"] for change in writes.changes if "location_id" in change.values
     }
     all_names = current_names | new_names
@@ -166,11 +166,11 @@ def apply_writes(context: StoreContext, writes: PreparedWrites) -> None:
     recent_items = find_items(context, ItemRow.revision > writes.plan.revision)
     _require_free_identifiers(writes, recent_items)
     changes = _rebase_changes(context, writes, recent_items)
-    require_item_capacity(context, len(writes.new_items))
+    require_item_capacity(context, len(writes.plan.new_items))
 
     _create_locations(context, writes)
     _extend_pick_lists(context, writes.plan)
     for change_batch in _iterate_batches(changes):
         change_items(context, change_batch)
-    for item_batch in _iterate_batches(writes.new_items):
-        insert_items(context, item_batch, HISTORY_REASON)
+    for item_batch in _iterate_batches(writes.plan.new_items):
+        insert_items(context, item_batch, get_current_time(), HISTORY_REASON)

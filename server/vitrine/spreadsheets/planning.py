@@ -42,6 +42,7 @@ class RowResults:
     options: ImportOptions
     names: NameLists
     new_items: list[str] = field(default_factory=list)
+    new_item_location_ids: set[UUID] = field(default_factory=set)
     updates: list[str] = field(default_factory=list)
     new_rows: list[NewImportRow] = field(default_factory=list)
     updated_rows: list[UpdatedImportRow] = field(default_factory=list)
@@ -60,7 +61,8 @@ class RowResults:
         self.net_weight += (row.values.get("netWeightG") or 0) * quantity
 
         if isinstance(row, NewRow):
-            self.new_items.append(row.item.model_dump_json(exclude_unset=True))
+            self.new_items.append(row.item.model_dump_json())
+            self.new_item_location_ids.add(row.item.location_id)
             if len(self.new_rows) < MAX_LISTED_COUNT:
                 details = {"row_number": row_number, "location": row.values["location"]}
                 self.new_rows.append(NewImportRow.model_validate(row.item.model_dump() | details))
@@ -172,6 +174,7 @@ def plan_import(
     plan = ImportPlan(
         revision=stock.revision,
         new_items=results.new_items,
+        new_item_location_ids=results.new_item_location_ids,
         updates=results.updates,
         new_location_names=names.new_location_names,
         new_pick_list_values=names.new_pick_list_values,

@@ -67,6 +67,7 @@ class ImportPlan(BaseModel):
     # Each `ItemCreate` and `PlannedUpdate` as JSON, which takes far less memory than the model.
     new_items: list[str]
     updates: list[str]
+    new_item_location_ids: set[UUID]
     new_location_names: dict[UUID, str]
     new_pick_list_values: list[NewPickListValue]
     unchanged_count: int
