@@ -11,7 +11,10 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { type PressHandler, usePressAction } from './usePressAction';
 
-export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface RowProps extends Pick<
+  PressableProps,
+  'accessible' | 'role' | 'aria-checked' | 'aria-label'
+> {
   title: string;
   titleVariant?: TextVariant;
   titleColor?: ColorName;

@@ -8,12 +8,17 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'isDisabled
   onChange: (isOn: boolean) => void;
 }
 
+/** A switch is under 44 points high, so a press on the rest of the row toggles it too. */
 export function SwitchRow({ title, detail, isOn, onChange, isDisabled }: SwitchRowProps) {
   return (
     <Row
       title={title}
       titleLineCount={0}
       detail={detail}
+      // A screen reader gets the switch as the row's only control.
+      accessible={false}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!isOn)}
       action={
         <Switch
           aria-label={title}

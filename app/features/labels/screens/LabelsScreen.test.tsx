@@ -20,6 +20,14 @@ it('leaves out sold items until the user includes them', async () => {
   expect(screen.getByRole('button', { name: 'Print 2 labels' })).toBeEnabled();
 });
 
+it('toggles a switch by a press on its title', async () => {
+  const { user } = await renderLabels({});
+
+  await user.press(await screen.findByText('Always use Data Matrix'));
+
+  expect(screen.getByRole('switch', { name: 'Always use Data Matrix' })).toBeChecked();
+});
+
 it('names an item whose tag cannot be printed', async () => {
   await renderLabels({ productCode: 'RG-7', barcodeId: 'É7' });
 
