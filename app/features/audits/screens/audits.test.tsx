@@ -173,7 +173,7 @@ describe('the open audit', () => {
   ])('says so after %s on another phone', async (method, expectedTitle) => {
     const { store, audit } = await openSession({ role: 'staff' });
 
-    store.owner[method](audit.id);
+    store.owner.audits[method](audit.id);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });

@@ -116,7 +116,7 @@ it.each([
 ])('stops scanning after %s on another phone', async (method, expectedTitle) => {
   const { store, audit, device } = await startCounting();
 
-  store.owner[method](audit.id);
+  store.owner.audits[method](audit.id);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(device.activeCameras.size).toBe(0);
