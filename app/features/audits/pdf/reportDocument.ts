@@ -53,7 +53,7 @@ function createSignatures(): Block {
       [`${role} (name)`, 'Signature', 'Date'].map((label, index, labels) => {
         const box = getEqualBox(index, labels.length, 20);
         return stackBlocks([
-          createSpacer(30),
+          createSpacer(25),
           createRectangle(box, 0.5, LIGHT_COLORS.text),
           createText(label, box, NOTE_STYLE, 3),
         ]);

@@ -109,7 +109,7 @@ export function createSummary({ store, audit, locationsById, sortedLines }: Repo
     ]),
     createSpacer(5),
     createRectangle(FULL_WIDTH, 1, LIGHT_COLORS.accent),
-    createText(audit.name, FULL_WIDTH, { font: 'title' }, 12),
+    createText(audit.name, FULL_WIDTH, { font: 'title' }, 10),
     createSpacer(4),
     createFact('Started', `${formatZonedDateTime(audit.startedAt)} by ${audit.startedByEmail}`),
     createFact('Closed', `${formatZonedDateTime(audit.closedAt!)} by ${audit.closedByEmail}`),
@@ -119,7 +119,7 @@ export function createSummary({ store, audit, locationsById, sortedLines }: Repo
       'Corrections',
       audit.appliedAt ? `Applied ${formatZonedDateTime(audit.appliedAt)}` : 'Not applied',
     ),
-    createSpacer(12),
+    createSpacer(8),
     createCountTiles(audit),
     createText(getCountsFootnote(sortedLines), FULL_WIDTH, NOTE_STYLE, 5),
   ]);

@@ -17,7 +17,7 @@ import {
 const CELL_PADDING_X = 3;
 const CELL_PADDING_Y = 2.5;
 const HEADER_HEIGHT = 16;
-const SECTION_GAP = createSpacer(18);
+const SECTION_GAP = createSpacer(14);
 const ROW_END = stackBlocks([
   createSpacer(2),
   createRectangle(FULL_WIDTH, 0.5, LIGHT_COLORS.separator),
