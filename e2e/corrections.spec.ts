@@ -42,6 +42,7 @@ test('the defaults correct missing and short items, and nothing else', async ({ 
   await sellPieces(owner, soldItem, 1);
   await closeAndOpenCorrections(page, owner, audit);
   await expect(getText(page, /Sold since the audit started/)).toBeVisible();
+  await expect(getText(page, '1 optional correction is not ticked.')).toBeVisible();
 
   await applyAndWait(page, 'Apply 2 corrections');
 
