@@ -98,3 +98,9 @@ def test_unlikely_or_unsettled_reading_raises_a_question(importer, texts, expect
     preview = preview_column(importer, "Weight;Price", *texts)
 
     assert preview["decimalQuestion"]["message"] == expected
+
+
+def test_dash_for_zero_cents_shows_the_decimal_separator(importer):
+    preview = importer.preview_file("Metal;Location;Price\nSilver;Safe;1.299,-")
+
+    assert (preview["newRows"][0]["price"], preview["decimalQuestion"]) == (1299, None)

@@ -30,6 +30,8 @@ PRICE_UNIT = re.compile(f"({CURRENCY}){{0,2}}")
 # Spaces and apostrophes only ever group digits.
 SEPARATORS = str.maketrans({"'": "", "\u2019": "", "\u066c": "", "\u066b": ".", "\u2212": "-"})
 GROUPING_SPACE = re.compile(r"(?<=\d) (?=\d{3}(?!\d))")
+# `1.299,-` is `1.299,00`, which shows the decimal separator.
+ZERO_CENTS_DASH = re.compile(r"(?<=\d),-{1,2}(?!\d)")
 AMOUNT = re.compile(
     rf"(?P<sign>[-+]?)(?P<prefix>{CURRENCY})? ?(?P<digits>-?[\d.,]*\d(?:[eE][-+]?\d{{1,2}})?)"
     r"(?:[.,]-{0,2})? ?(?P<suffix>\D{0,10})"
@@ -47,6 +49,7 @@ def _split_amount(text: str) -> tuple[str, str]:
     if len(text) > MAX_TEXT_LENGTH:
         return "", ""
     plain_text = unicodedata.normalize("NFKC", text).translate(SEPARATORS)
+    plain_text = ZERO_CENTS_DASH.sub(",00", plain_text)
     match = AMOUNT.fullmatch(GROUPING_SPACE.sub("", plain_text))
     if match is None:
         return "", ""
