@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { Camera, type CameraDevice, useCameraDevice } from 'react-native-vision-camera';
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 
 import type { BarcodeCameraProps } from '../types';
 import { useBarcodeOutput } from './useBarcodeOutput';
@@ -15,6 +16,8 @@ interface CameraSessionProps extends Omit<BarcodeCameraProps, 'isActive'> {
 }
 
 function CameraSession({ device, isTorchOn, onFrame }: CameraSessionProps) {
+  // Counting with the camera involves no touches, so the phone would lock itself.
+  useKeepAwake();
   const barcodeOutput = useBarcodeOutput(onFrame);
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const [isRunning, setIsRunning] = useState(false);

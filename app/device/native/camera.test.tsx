@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { act, render } from '@testing-library/react-native';
 
 import { createCamera } from './camera';
@@ -10,6 +11,7 @@ jest.mock('react-native-vision-camera', () => ({
   useObjectOutput: jest.fn(),
   VisionCamera: { requestCameraPermission: jest.fn() },
 }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function setPermissionStatus(cameraPermissionStatus: string) {
   Object.assign(VisionCamera, { cameraPermissionStatus });
@@ -77,6 +79,12 @@ describe('BarcodeCamera', () => {
     renderCamera({ appState });
 
     expect(getCameraProps().isActive).toBe(expected);
+  });
+
+  it.each([true, false])('with isActive %s keeps the screen on only if active', isActive => {
+    renderCamera({ isActive });
+
+    expect(jest.mocked(useKeepAwake).mock.calls.length > 0).toBe(isActive);
   });
 
   it('sets no torch mode before the session starts', () => {
