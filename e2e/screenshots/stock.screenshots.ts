@@ -10,6 +10,7 @@ import {
   signIn,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { uploadPhotos } from '../support/photos';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_NAME =
@@ -62,6 +63,27 @@ test('searching', async ({ page, sampleStore }) => {
   await getField(page, 'Search').fill('platinum tiara');
   await expect(getText(page, 'No matching items')).toBeVisible();
   await captureScreen(page, 'stock-no-match');
+});
+
+test('showing a customer', async ({ page, sampleStore: { staff } }) => {
+  const items = await staff.listRecords('items');
+  const rings = items.filter((item: { name: string }) => item.name.endsWith('halo ring'));
+  await uploadPhotos(page, staff, rings);
+  await signIn(page, staff);
+  await getField(page, 'Search').fill('halo rings');
+  await pressButton(page, 'Show as photo grid');
+  await expect(
+    getButton(page, /halo ring/)
+      .nth(3)
+      .locator('img'),
+  ).toBeAttached();
+  await captureScreen(page, 'stock-grid-photos');
+  await getButton(page, /halo ring/)
+    .first()
+    .click();
+  await getText(page, 'History').scrollIntoViewIfNeeded();
+  await expect(getText(page, 'Similar in stock')).toBeVisible();
+  await captureScreen(page, 'item-similar');
 });
 
 test('the summary', async ({ page, sampleStore }) => {

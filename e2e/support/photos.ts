@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from './actions';
+import type { ApiUser } from './ApiUser';
 
 const RING_SVG = `
   <svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200" viewBox="0 0 90 120">
@@ -35,4 +36,16 @@ export async function attachPhoto(page: Page) {
     pressButton(page, 'Choose from gallery'),
   ]);
   await fileChooser.setFiles({ name: 'ring.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Gives items a photo through the API, as another phone would. */
+export async function uploadPhotos(page: Page, user: ApiUser, items: { id: string }[]) {
+  const file = { name: 'ring.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto(page) };
+  for (const { id } of items) {
+    await page.request.post(`${user.apiUrl}/items/${id}/photo`, {
+      headers: { Authorization: `Bearer ${user.token}` },
+      multipart: { file },
+      failOnStatusCode: true,
+    });
+  }
 }
