@@ -73,17 +73,17 @@ function addTotals(sum: WeightTotals, addend: WeightTotals): WeightTotals {
   return sum;
 }
 
-function addToMetal(sums: Map<string, MetalTotals>, metal: string, addend: WeightTotals): void {
+function addToMetal(sums: Map<string, WeightTotals>, metal: string, addend: WeightTotals): void {
   const sum = sums.get(metal);
   if (sum) {
     addTotals(sum, addend);
   } else {
-    sums.set(metal, { ...addend, metal });
+    sums.set(metal, { ...addend });
   }
 }
 
 const sumBucket = memoizeByBucket((bucket: Bucket<AuditLine>) => {
-  const sums = new Map<string, MetalTotals>();
+  const sums = new Map<string, WeightTotals>();
   for (const line of listBucketRecords(bucket)) {
     if (line.isExpected) {
       addToMetal(sums, formatMetal(line), getLineTotals(line));
@@ -93,14 +93,16 @@ const sumBucket = memoizeByBucket((bucket: Bucket<AuditLine>) => {
 });
 
 export function computeAuditWeights(lines: Buckets<AuditLine>): AuditWeights {
-  const sums = new Map<string, MetalTotals>();
+  const sums = new Map<string, WeightTotals>();
   for (const bucket of lines) {
     sumBucket(bucket).forEach((totals, metal) => addToMetal(sums, metal, totals));
   }
-  const metals = [...sums.values()].sort(
-    (first, second) =>
-      second.expectedMg - first.expectedMg || (first.metal < second.metal ? -1 : 1),
-  );
+  const metals = [...sums]
+    .map(([metal, totals]) => ({ ...totals, metal }))
+    .sort(
+      (first, second) =>
+        second.expectedMg - first.expectedMg || (first.metal < second.metal ? -1 : 1),
+    );
   return { metals, total: metals.reduce(addTotals, { ...ZERO_TOTALS }) };
 }
 

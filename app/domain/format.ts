@@ -14,9 +14,11 @@ export const STATUS_LABELS: Record<ItemStatus, string> = {
 
 // Intl.NumberFormat is not used: on Android each call crosses into Java, and a report makes 100,000.
 function formatDecimal(value: number, decimalCount: number): string {
-  return value
-    .toFixed(decimalCount)
-    .replace(/\d+/, digits => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+  const text = value.toFixed(decimalCount);
+  // Most values need no thousands separator, and in Hermes the replacement is the slow part.
+  return Math.abs(value) < 999
+    ? text
+    : text.replace(/\d+/, digits => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** `1,248` */

@@ -51,7 +51,11 @@ export function getFineGoldMg({ karatWeightMg }: StockTotals): number {
   return Math.round(karatWeightMg / MAX_KARAT);
 }
 
-function computeItemTotals(item: Item): StockTotals {
+/**
+ * Returns a group, not only totals, so that both arguments of `addTotals` have one hidden class.
+ * Hermes caches one class per property name and function: with two, every access would miss.
+ */
+function createItemGroup(item: Item): StockGroup {
   const { quantity } = item;
   const netWeightMg = toThousandths(item.netWeightG) * quantity;
   return {
@@ -61,6 +65,7 @@ function computeItemTotals(item: Item): StockTotals {
     netWeightMg,
     karatWeightMg: netWeightMg * (item.karat ?? 0),
     valueThousandths: toThousandths(item.price) * quantity,
+    firstItem: item,
   };
 }
 
@@ -73,22 +78,16 @@ function addTotals(sum: StockTotals, addend: StockTotals): void {
   sum.valueThousandths += addend.valueThousandths;
 }
 
-function addToGroup(
-  groups: Map<string, StockGroup>,
-  key: string,
-  item: Item,
-  totals: StockTotals,
-): void {
+function addToGroup(groups: Map<string, StockGroup>, key: string, addend: StockGroup): void {
   const group = groups.get(key);
   if (group) {
-    addTotals(group, totals);
+    addTotals(group, addend);
   } else {
-    groups.set(key, { ...totals, firstItem: item });
+    groups.set(key, createItemGroup(addend.firstItem));
   }
 }
 
 export function summarizeStock(items: Buckets<Item>): StockSummary {
-  const inStock = { ...ZERO_TOTALS };
   const missing = { ...ZERO_TOTALS };
   const metalGroups = new Map<string, StockGroup>();
   const locationGroups = new Map<string, StockGroup>();
@@ -98,13 +97,12 @@ export function summarizeStock(items: Buckets<Item>): StockSummary {
   for (const bucket of items) {
     for (const item of listBucketRecords(bucket)) {
       if (item.status === 'missing') {
-        addTotals(missing, computeItemTotals(item));
+        addTotals(missing, createItemGroup(item));
       } else if (item.status === 'in_stock') {
-        const totals = computeItemTotals(item);
-        addTotals(inStock, totals);
-        addToGroup(metalGroups, `${item.karat} ${item.metalType}`, item, totals);
-        addToGroup(locationGroups, item.locationId, item, totals);
-        addToGroup(categoryGroups, getCategoryKey(item.category), item, totals);
+        const itemGroup = createItemGroup(item);
+        addToGroup(metalGroups, `${item.karat} ${item.metalType}`, itemGroup);
+        addToGroup(locationGroups, item.locationId, itemGroup);
+        addToGroup(categoryGroups, getCategoryKey(item.category), itemGroup);
         emptyFieldCounts.grossWeightG += item.grossWeightG === null ? 1 : 0;
         emptyFieldCounts.netWeightG += item.netWeightG === null ? 1 : 0;
         emptyFieldCounts.price += item.price === null ? 1 : 0;
@@ -117,6 +115,8 @@ export function summarizeStock(items: Buckets<Item>): StockSummary {
     location: [...locationGroups.values()],
     category: [...categoryGroups.values()],
   };
+  const inStock = { ...ZERO_TOTALS };
+  groups.location.forEach(group => addTotals(inStock, group));
   return { inStock, missing, groups, emptyFieldCounts };
 }
 

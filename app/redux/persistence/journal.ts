@@ -129,13 +129,20 @@ function planCompaction(journal: Journal, parts: Parts, changedNames: string[]):
   };
 }
 
+/** `shallowEqual` alone would make a string of each index of a long queue, on every scan. */
+function hasSameMembers(first: unknown, second: unknown): boolean {
+  return Array.isArray(first) && Array.isArray(second)
+    ? first.length === second.length && first.every((member, index) => member === second[index])
+    : shallowEqual(first, second);
+}
+
 /** Plans the write of `parts`. `storedParts` is what a read would give, with `journal` replayed. */
 export function planWrite(storedParts: Parts, journal: Journal, parts: Parts): WritePlan {
   const replacedNames = [...parts.keys()].filter(name => storedParts.get(name) !== parts.get(name));
   const removedNames = [...storedParts.keys()].filter(name => !parts.has(name));
   const bucketNames = replacedNames.filter(isBucketPart);
   const otherNames = replacedNames.filter(
-    name => !isBucketPart(name) && !shallowEqual(storedParts.get(name), parts.get(name)),
+    name => !isBucketPart(name) && !hasSameMembers(storedParts.get(name), parts.get(name)),
   );
 
   let bucketPlan: WritePlan = { changedParts: [], removedNames: [], journal };
