@@ -8,8 +8,8 @@ from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
-    Executable,
     Insert,
+    Result,
     TableValuedAlias,
     cast,
     func,
@@ -28,9 +28,8 @@ Rows = Sequence[Mapping[str, Any]]
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 
-def fetch_records(session: Session, schema: type[SchemaT], statement: Executable) -> list[SchemaT]:
-    """Return the rows of `statement`, whose column names are the fields of `schema`."""
-    rows = session.execute(statement)
+def parse_rows(schema: type[SchemaT], rows: Result[*tuple[Any, ...]]) -> list[SchemaT]:
+    """Validate `rows`, whose column names are the fields of `schema`."""
     names = list(rows.keys())
     # pydantic tries each field's alias first, which on a `Row` or `RowMapping` raises an exception.
     return [schema.model_validate(dict(zip(names, row, strict=True))) for row in rows]

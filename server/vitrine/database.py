@@ -2,10 +2,12 @@
 
 from collections.abc import Collection
 from datetime import UTC, datetime
+from functools import partial
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -51,6 +53,8 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},
         pool_pre_ping=True,
+        json_serializer=partial(to_json, by_alias=True),
+        json_deserializer=from_json,
         # Parameters include password hashes and invite codes, which must stay out of logs.
         hide_parameters=True,
     )

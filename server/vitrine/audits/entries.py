@@ -9,10 +9,11 @@ from sqlalchemy.orm import Session
 
 from vitrine.audits.counting import add_entry, get_line_result, undo_entry
 from vitrine.audits.lines import (
+    IS_LINE_OF_AUDIT,
+    create_lookup_parameters,
     derive_unregistered_line_id,
     find_lines_by_id,
     insert_item_lines,
-    is_line_of,
     save_lines,
 )
 from vitrine.audits.models import AuditLineRow, AuditRow, ReceivedEntryRow
@@ -32,11 +33,26 @@ from vitrine.database import is_any_of
 from vitrine.items.models import ItemRow
 from vitrine.items.queries import find_item_ids_by_tag
 from vitrine.locations.service import fetch_location_names
-from vitrine.query_scopes import is_scoped_to, select_by_keys
+from vitrine.query_scopes import AUDIT_ID, STORE_ID, select_by_keys
 from vitrine.stores.access import StoreContext
 
 UNKNOWN_LINE_MESSAGE = "This piece is not part of the audit."
 COUNTED_FIELDS = ["entries", "counted_qty", "counted_location_id", "scanned_tag"]
+
+RECEIVED_ENTRIES_BY_ID = select_by_keys(
+    select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
+        ReceivedEntryRow.is_in_audit(STORE_ID, AUDIT_ID)
+    ),
+    ReceivedEntryRow.id,
+)
+EXPECTED_LINES_BY_TAG = union_all(
+    *(
+        select_by_keys(
+            select(tag, AuditLineRow.id).where(IS_LINE_OF_AUDIT, AuditLineRow.is_expected), tag
+        )
+        for tag in (AuditLineRow.rfid_tag_id, AuditLineRow.barcode_id)
+    )
+)
 
 
 def _find_line_ids_by_entry_id(
@@ -45,12 +61,8 @@ def _find_line_ids_by_entry_id(
     """Look up which of `entries`, and of the entries that they undo, were received before."""
     entry_ids = [entry.id for entry in entries]
     entry_ids += [entry.entry_id for entry in entries if entry.kind == "undo"]
-    received_entries = select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
-        is_scoped_to(ReceivedEntryRow.store_id, audit.store_id),
-        is_scoped_to(ReceivedEntryRow.audit_id, audit.id),
-    )
-    statement = select_by_keys(received_entries, ReceivedEntryRow.id, entry_ids)
-    return {row.id: row.line_id for row in session.execute(statement)}
+    rows = session.execute(RECEIVED_ENTRIES_BY_ID, create_lookup_parameters(audit, entry_ids))
+    return dict(rows.all())
 
 
 def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dict[str, UUID]:
@@ -59,14 +71,8 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
     A tag matches the tags that lines had at the start, then the items' current tags.
     """
     session = context.session
-    expected_lines = select(AuditLineRow.id).where(is_line_of(audit), AuditLineRow.is_expected)
-    snapshot_matches = union_all(
-        *(
-            select_by_keys(expected_lines.add_columns(column.label("tag")), column, tags)
-            for column in (AuditLineRow.rfid_tag_id, AuditLineRow.barcode_id)
-        )
-    )
-    line_ids: dict[str, UUID] = {row.tag: row.id for row in session.execute(snapshot_matches)}
+    rows = session.execute(EXPECTED_LINES_BY_TAG, create_lookup_parameters(audit, tags))
+    line_ids: dict[str, UUID] = dict(rows.all())
     other_tags = tags - line_ids.keys()
     if not other_tags:
         return line_ids

@@ -3,17 +3,19 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID, uuid5
 
-from sqlalchemy import ColumnElement, and_, case, insert, literal, null, select
+from sqlalchemy import ColumnElement, case, insert, literal, null, select
 from sqlalchemy.orm import Session
 
 from vitrine.audits.models import AuditLineRow, AuditRow
 from vitrine.audits.schemas import AuditLine, ItemSnapshot
-from vitrine.bulk import fetch_records, update_rows
+from vitrine.bulk import parse_rows, update_rows
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
-from vitrine.query_scopes import is_scoped_to, select_by_keys
+from vitrine.query_scopes import AUDIT_ID, STORE_ID, is_scoped_to, select_by_keys
 
 LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
+IS_LINE_OF_AUDIT = AuditLineRow.is_in_audit(STORE_ID, AUDIT_ID)
+LINES_BY_ID = select_by_keys(select(*LINE_COLUMNS).where(IS_LINE_OF_AUDIT), AuditLineRow.id)
 
 
 def derive_unregistered_line_id(audit_id: UUID, tag: str) -> UUID:
@@ -21,26 +23,27 @@ def derive_unregistered_line_id(audit_id: UUID, tag: str) -> UUID:
     return uuid5(audit_id, tag)
 
 
+def create_lookup_parameters(audit: AuditRow, keys: Iterable[object]) -> dict[str, object]:
+    """Return the parameters of a `select_by_keys` statement on the rows of `audit`."""
+    return {"store_id": audit.store_id, "audit_id": audit.id, "keys": set(keys)}
+
+
 def is_line_of(audit: AuditRow) -> ColumnElement[bool]:
-    return and_(
-        is_scoped_to(AuditLineRow.store_id, audit.store_id),
-        is_scoped_to(AuditLineRow.audit_id, audit.id),
-    )
+    return AuditLineRow.is_in_audit(audit.store_id, audit.id)
 
 
 def find_lines(
     session: Session, audit: AuditRow, *conditions: ColumnElement[bool]
 ) -> list[AuditLine]:
     statement = select(*LINE_COLUMNS).where(is_line_of(audit), *conditions)
-    return fetch_records(session, AuditLine, statement)
+    return parse_rows(AuditLine, session.execute(statement))
 
 
 def find_lines_by_id(
     session: Session, audit: AuditRow, line_ids: Collection[UUID]
 ) -> dict[UUID, AuditLine]:
-    lines = select(*LINE_COLUMNS).where(is_line_of(audit))
-    statement = select_by_keys(lines, AuditLineRow.id, line_ids)
-    return {line.id: line for line in fetch_records(session, AuditLine, statement)}
+    rows = session.execute(LINES_BY_ID, create_lookup_parameters(audit, line_ids))
+    return {line.id: line for line in parse_rows(AuditLine, rows)}
 
 
 def insert_item_lines(

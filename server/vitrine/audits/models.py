@@ -8,6 +8,7 @@ from sqlalchemy import (
     JSON,
     BigInteger,
     CheckConstraint,
+    ColumnElement,
     ForeignKeyConstraint,
     Index,
     Text,
@@ -19,6 +20,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from vitrine.audits.schemas import AuditStatus, StockChange
 from vitrine.database import Base, get_current_time
 from vitrine.items.models import PRICE_TYPE, WEIGHT_TYPE
+from vitrine.query_scopes import ScopeId, is_scoped_to
 from vitrine.sync.models import Revisioned, StoreScoped
 
 
@@ -38,6 +40,10 @@ class AuditScoped:
     audit_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     store_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+
+    @classmethod
+    def is_in_audit(cls, store_id: ScopeId, audit_id: ScopeId) -> ColumnElement[bool]:
+        return is_scoped_to(cls.store_id, store_id) & is_scoped_to(cls.audit_id, audit_id)
 
 
 class AuditRow(StoreScoped, Revisioned, Base):

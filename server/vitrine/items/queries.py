@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
 
-from vitrine.bulk import fetch_records
+from vitrine.bulk import parse_rows
 from vitrine.database import is_any_of
 from vitrine.errors import NotFoundError
 from vitrine.items.models import ItemRow, ItemTagRow
@@ -24,7 +24,7 @@ def find_items(context: StoreContext, *conditions: ColumnElement[bool]) -> list[
     statement = select(*ITEM_COLUMNS).where(
         is_scoped_to(ItemRow.store_id, context.store.id), *conditions
     )
-    return fetch_records(context.session, Item, statement)
+    return parse_rows(Item, context.session.execute(statement))
 
 
 def find_items_by_id(context: StoreContext, item_ids: Collection[UUID]) -> dict[UUID, Item]:

@@ -9,7 +9,6 @@ from vitrine.audits.models import ReceivedEntryRow
 from vitrine.audits.service import get_audit_row
 from vitrine.bulk import insert_rows
 from vitrine.database import is_any_of
-from vitrine.query_scopes import is_scoped_to
 from vitrine.stores.access import StoreContext
 from vitrine.sync.models import StoredResponseRow
 from vitrine.sync.schemas import CancellationRequest, CancellationResult
@@ -45,8 +44,7 @@ def _cancel_requests(context: StoreContext, mutation_ids: set[UUID]) -> list[UUI
 def _cancel_entries(context: StoreContext, audit_id: UUID, entry_ids: set[UUID]) -> list[UUID]:
     audit = get_audit_row(context, audit_id)
     statement = select(ReceivedEntryRow.id, ReceivedEntryRow.line_id).where(
-        is_scoped_to(ReceivedEntryRow.store_id, audit.store_id),
-        is_scoped_to(ReceivedEntryRow.audit_id, audit.id),
+        ReceivedEntryRow.is_in_audit(audit.store_id, audit.id),
         is_any_of(ReceivedEntryRow.id, entry_ids),
     )
     line_ids = {row.id: row.line_id for row in context.session.execute(statement)}
