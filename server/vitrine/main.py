@@ -1,5 +1,6 @@
 """The application factory: `uvicorn vitrine.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -38,6 +39,13 @@ ROUTERS: list[APIRouter] = [
 ]
 
 
+def _configure_garbage_collector() -> None:
+    # Otherwise a full collection pauses a request to traverse every imported module.
+    gc.freeze()
+    # At the default of 700 allocations, collections take a tenth of a bulk request's time.
+    gc.set_threshold(50_000)
+
+
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url)
@@ -46,6 +54,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     @asynccontextmanager
     async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
         settings.photo_directory.mkdir(parents=True, exist_ok=True)
+        _configure_garbage_collector()
         async with notification_hub.run_listener():
             with run_scheduler(app.state.session_factory, settings):
                 yield

@@ -20,9 +20,9 @@ from vitrine.audits.models import AuditLineRow, AuditRow, ReceivedEntryRow
 from vitrine.audits.schemas import (
     Audit,
     AuditEntry,
-    AuditLine,
     EntryBatch,
     EntryBatchResult,
+    LineCount,
     LineEntry,
     LineResult,
     RejectedEntry,
@@ -82,7 +82,7 @@ def _resolve_tags(context: StoreContext, audit: AuditRow, tags: set[str]) -> dic
         tag: derive_unregistered_line_id(audit.id, tag) for tag in other_tags - item_ids.keys()
     }
     candidate_ids = [*item_ids.values(), *unregistered_ids.values()]
-    existing_ids = set(find_lines_by_id(session, audit, candidate_ids))
+    existing_ids = set(find_lines_by_id(session, audit, candidate_ids, LineCount))
 
     new_item_ids = set(item_ids.values()) - existing_ids
     insert_item_lines(session, audit, is_any_of(ItemRow.id, new_item_ids), is_expected=False)
@@ -101,7 +101,7 @@ def _get_line_id(
 
 def _apply_entry(
     context: StoreContext,
-    line: AuditLine,
+    line: LineCount,
     entry: AuditEntry,
     location_ids: Collection[UUID],
     *,
@@ -129,7 +129,7 @@ def _apply_entry(
     add_entry(line, line_entry)
 
 
-def _count_results(lines: Iterable[AuditLine]) -> Counter[LineResult]:
+def _count_results(lines: Iterable[LineCount]) -> Counter[LineResult]:
     return Counter(
         get_line_result(line, "closed") for line in lines if line.is_expected or line.counted_qty
     )
@@ -155,7 +155,7 @@ def record_entries(context: StoreContext, audit_id: UUID, batch: EntryBatch) -> 
     for entry in entries:
         if line_id := _get_line_id(entry, line_ids_by_tag, line_ids):
             line_ids[entry.id] = line_id
-    lines = find_lines_by_id(session, audit, line_ids.values())
+    lines = find_lines_by_id(session, audit, line_ids.values(), LineCount)
     accepted = {entry.id: entry for entry in entries if line_ids.get(entry.id) in lines}
 
     location_ids = fetch_location_names(context).keys()

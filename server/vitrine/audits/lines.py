@@ -1,21 +1,23 @@
 """Reads, creates and updates the lines of an audit."""
 
 from collections.abc import Collection, Iterable
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID, uuid5
 
-from sqlalchemy import ColumnElement, case, insert, literal, null, select
+from sqlalchemy import ColumnElement, Select, case, insert, literal, null, select
 from sqlalchemy.orm import Session
 
 from vitrine.audits.models import AuditLineRow, AuditRow
-from vitrine.audits.schemas import AuditLine, ItemSnapshot
+from vitrine.audits.schemas import AuditLine, ItemSnapshot, LineCount
 from vitrine.bulk import parse_rows, update_rows
 from vitrine.items.models import ItemRow
 from vitrine.locations.models import LocationRow
 from vitrine.query_scopes import AUDIT_ID, STORE_ID, is_scoped_to, select_by_keys
 
-LINE_COLUMNS = [getattr(AuditLineRow, name) for name in AuditLine.model_fields]
+LineT = TypeVar("LineT", bound=LineCount)
+
 IS_LINE_OF_AUDIT = AuditLineRow.is_in_audit(STORE_ID, AUDIT_ID)
-LINES_BY_ID = select_by_keys(select(*LINE_COLUMNS).where(IS_LINE_OF_AUDIT), AuditLineRow.id)
 
 
 def derive_unregistered_line_id(audit_id: UUID, tag: str) -> UUID:
@@ -32,18 +34,27 @@ def is_line_of(audit: AuditRow) -> ColumnElement[bool]:
     return AuditLineRow.is_in_audit(audit.store_id, audit.id)
 
 
+def _select_lines(schema: type[LineCount]) -> Select[*tuple[Any, ...]]:
+    return select(*(getattr(AuditLineRow, name) for name in schema.model_fields))
+
+
+@cache
+def _select_lines_by_id(schema: type[LineCount]) -> Select[*tuple[Any, ...]]:
+    return select_by_keys(_select_lines(schema).where(IS_LINE_OF_AUDIT), AuditLineRow.id)
+
+
 def find_lines(
     session: Session, audit: AuditRow, *conditions: ColumnElement[bool]
 ) -> list[AuditLine]:
-    statement = select(*LINE_COLUMNS).where(is_line_of(audit), *conditions)
+    statement = _select_lines(AuditLine).where(is_line_of(audit), *conditions)
     return parse_rows(AuditLine, session.execute(statement))
 
 
 def find_lines_by_id(
-    session: Session, audit: AuditRow, line_ids: Collection[UUID]
-) -> dict[UUID, AuditLine]:
-    rows = session.execute(LINES_BY_ID, create_lookup_parameters(audit, line_ids))
-    return {line.id: line for line in parse_rows(AuditLine, rows)}
+    session: Session, audit: AuditRow, line_ids: Collection[UUID], schema: type[LineT]
+) -> dict[UUID, LineT]:
+    rows = session.execute(_select_lines_by_id(schema), create_lookup_parameters(audit, line_ids))
+    return {line.id: line for line in parse_rows(schema, rows)}
 
 
 def insert_item_lines(
@@ -72,7 +83,7 @@ def insert_item_lines(
 
 
 def save_lines(
-    session: Session, audit: AuditRow, lines: Iterable[AuditLine], fields: Collection[str]
+    session: Session, audit: AuditRow, lines: Iterable[LineCount], fields: Collection[str]
 ) -> None:
     key = {"store_id": audit.store_id, "audit_id": audit.id}
     rows = [key | {name: getattr(line, name) for name in ("id", *fields)} for line in lines]

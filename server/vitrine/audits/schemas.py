@@ -137,18 +137,15 @@ class ItemSnapshot(Schema):
     location_id: UUID | None
 
 
-class AuditLine(ItemSnapshot):
+class LineCount(Schema):
+    """The fields of a line that counting reads and writes."""
+
     id: UUID = Field(description="The item's id, or the UUIDv5 of the audit and unregistered tag.")
-    audit_id: UUID
-    item_id: UUID | None
-    location_name: str
     scanned_tag: str | None
     is_expected: bool
     is_lot: bool = Field(description="The item has several pieces, so each scan adds 1.")
     expected_qty: int
     counted_qty: int
-    stock_change: StockChange | None = Field(description="What happened during the audit.")
-    sold_qty: int = Field(description="How many expected pieces left the stock during the audit.")
     entries: list[LineEntry] = Field(description="In `occurredAt` order.")
 
     @property
@@ -168,6 +165,14 @@ class AuditLine(ItemSnapshot):
     def counted_location_id(self) -> UUID | None:
         scans = self.located_scans
         return scans[-1].location_id if scans else None
+
+
+class AuditLine(LineCount, ItemSnapshot):
+    audit_id: UUID
+    item_id: UUID | None
+    location_name: str
+    stock_change: StockChange | None = Field(description="What happened during the audit.")
+    sold_qty: int = Field(description="How many expected pieces left the stock during the audit.")
 
 
 class AuditLineWithResult(AuditLine):

@@ -35,7 +35,7 @@ def record_stock_changes(context: StoreContext, items_by_id: Mapping[UUID, Item 
     if audit is None:
         return
     changed_lines = []
-    for line in find_lines_by_id(context.session, audit, items_by_id).values():
+    for line in find_lines_by_id(context.session, audit, items_by_id, AuditLine).values():
         stock_change = compute_stock_change(line, items_by_id[line.id])
         if stock_change != (line.stock_change, line.sold_qty):
             line.stock_change, line.sold_qty = stock_change
