@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import type { Item } from '@app/api/generated';
 
-import type { ItemStatus } from './quantity';
+import type { ItemStatus } from './items/quantity';
 
 export const STATUS_LABELS: Record<ItemStatus, string> = {
   in_stock: 'In stock',

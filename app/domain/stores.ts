@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { PickList } from '@app/api/generated';
 
-import { MAX_KARAT, MIN_KARAT } from './metals';
+import { MAX_KARAT, MIN_KARAT } from './items/metals';
 
 export const storeSchema = z.object({
   name: z.string().trim().min(1, 'Enter the store’s name').max(80, 'Use at most 80 characters'),

@@ -7,12 +7,12 @@ import ids from '../../test-vectors/ids.json';
 import metals from '../../test-vectors/metals.json';
 import stockChanges from '../../test-vectors/stock-changes.json';
 import tags from '../../test-vectors/tags.json';
-import { computeStockChange, resolveLineId } from './auditLines';
-import { addEntry, getLineResult, undoEntry } from './counting';
+import { computeStockChange, resolveLineId } from './audits/auditLines';
+import { addEntry, getLineResult, undoEntry } from './audits/counting';
+import { isGold } from './items/metals';
+import { computeAdjustedStock } from './items/quantity';
+import { normalizeTag } from './items/tags';
 import { deriveLocationId } from './locations';
-import { isGold } from './metals';
-import { computeAdjustedStock } from './quantity';
-import { normalizeTag } from './tags';
 
 it.each(tags)('normalizeTag: $name', ({ input, expected }) => {
   expect(normalizeTag(input)).toBe(expected);

@@ -2,7 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TagField } from '@app/domain/tags';
+import type { TagField } from '@app/domain/items/tags';
 import type { LineFilter } from '@app/features/audits/lineLists';
 
 export type TabRoutes = {

@@ -8,9 +8,9 @@ import { createAction, type Reducer } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 
 import type { ChangePage } from '@app/api/generated';
-import { applyMutations, type Author } from '@app/domain/applyMutations';
-import type { Mutation, RejectedMutation } from '@app/domain/mutations';
-import { applyChangePages, type StoreData } from '@app/domain/storeData';
+import { applyMutations, type Author } from '@app/domain/replica/applyMutations';
+import type { Mutation, RejectedMutation } from '@app/domain/replica/mutations';
+import { applyChangePages, type StoreData } from '@app/domain/replica/storeData';
 
 import { photoQueueSlice, type QueuedPhoto } from './photoQueueSlice';
 

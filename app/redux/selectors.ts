@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Audit, AuditLine, Item, Member, PickList, Store } from '@app/api/generated';
-import { type Buckets, countRecords, getRecord } from '@app/domain/buckets';
-import type { StoreData } from '@app/domain/storeData';
+import { type Buckets, countRecords, getRecord } from '@app/domain/replica/buckets';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 import type { RootState } from './store';
 

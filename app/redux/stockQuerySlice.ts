@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ItemFilters } from '@app/domain/itemFilters';
-import type { ItemSort } from '@app/domain/itemSorts';
+import type { ItemFilters } from '@app/domain/stock/itemFilters';
+import type { ItemSort } from '@app/domain/stock/itemSorts';
 
 /** What the stock list shows, and how. It is not stored, so each launch lists the whole stock. */
 export interface StockQuery {

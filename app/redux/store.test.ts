@@ -1,7 +1,7 @@
 import { v4 as uuidv4 } from 'uuid';
 
-import { countRecords, getRecord } from '@app/domain/buckets';
-import { countLines } from '@app/domain/counting';
+import { countLines } from '@app/domain/audits/counting';
+import { countRecords, getRecord } from '@app/domain/replica/buckets';
 import { AUDIT_ID, buildAudit, buildItem, buildLine } from '@dev/testing/factories';
 import { MemoryStorage } from '@dev/testing/MemoryStorage';
 import { buildPullAction, buildQueueAction, openReplica, SERVER_TIME } from '@dev/testing/replicas';

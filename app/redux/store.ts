@@ -8,8 +8,8 @@ import {
 } from 'redux-persist';
 
 import type { KeyValueStorage } from '@app/device/types';
-import type { Author } from '@app/domain/applyMutations';
 import { UserFacingError } from '@app/domain/errors';
+import type { Author } from '@app/domain/replica/applyMutations';
 
 import { PartStorage } from './persistence/PartStorage';
 import { CACHE_PART_PREFIXES } from './persistence/replicaParts';

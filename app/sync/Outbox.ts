@@ -1,6 +1,6 @@
 import { v4 as uuidv4 } from 'uuid';
 
-import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/mutations';
+import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/replica/mutations';
 import { mutationsQueued, mutationsWithdrawn } from '@app/redux/replicaSlice';
 import type { PersistentStore } from '@app/redux/store';
 

@@ -5,7 +5,7 @@ import { ApiError } from '@app/api/errors';
 import { deletePhoto, uploadPhoto } from '@app/api/generated';
 import { createUploadOptions } from '@app/api/uploads';
 import type { FilePath } from '@app/device/types';
-import { getRecord } from '@app/domain/buckets';
+import { getRecord } from '@app/domain/replica/buckets';
 import {
   photoDequeued,
   photoQueued,

@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode } from '@app/api/errors';
 import { type ChangePage, listChanges } from '@app/api/generated';
 import { MAX_PAGE_SIZE } from '@app/api/pagination';
-import type { RejectedMutation } from '@app/domain/mutations';
+import type { RejectedMutation } from '@app/domain/replica/mutations';
 import {
   cursorExpired,
   mutationsRejected,

@@ -1,6 +1,6 @@
-import { getRecord } from '@app/domain/buckets';
 import { deriveLocationId } from '@app/domain/locations';
-import { createItemUpdate } from '@app/domain/mutations';
+import { getRecord } from '@app/domain/replica/buckets';
+import { createItemUpdate } from '@app/domain/replica/mutations';
 import { selectIsOffline, selectLocations } from '@app/redux/selectors';
 import { FakeApiError } from '@dev/fake-api/errors';
 import { buildItem } from '@dev/testing/factories';

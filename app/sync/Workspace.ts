@@ -2,8 +2,8 @@ import { AppState } from 'react-native';
 
 import type { ApiClient } from '@app/api/client';
 import { ApiError, hasErrorCode } from '@app/api/errors';
-import type { Author } from '@app/domain/applyMutations';
-import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/mutations';
+import type { Author } from '@app/domain/replica/applyMutations';
+import type { Mutation, MutationDraft, RejectedMutation } from '@app/domain/replica/mutations';
 import type { AppStore } from '@app/redux/store';
 import { syncStatusChanged } from '@app/redux/syncStatusSlice';
 

@@ -1,6 +1,6 @@
 import type { ApiClient } from '@app/api/client';
 import * as api from '@app/api/generated';
-import type { AuditEntryMutation, Mutation, RejectedMutation } from '@app/domain/mutations';
+import type { AuditEntryMutation, Mutation, RejectedMutation } from '@app/domain/replica/mutations';
 
 import { requireApiResponse } from './requireApiResponse';
 

@@ -1,7 +1,7 @@
 import { v4 as uuidv4 } from 'uuid';
 
 import type { Authentication, LogInRequest, StoreCreate, User } from '@app/api/generated';
-import type { Author } from '@app/domain/applyMutations';
+import type { Author } from '@app/domain/replica/applyMutations';
 
 import { FakeApiError } from './errors';
 import { FakeMember } from './FakeMember';

@@ -1,12 +1,12 @@
 import { v4 as uuidv4 } from 'uuid';
 
 import type * as api from '@app/api/generated';
-import type { Author } from '@app/domain/applyMutations';
-import { createUnexpectedLine, resolveLineId } from '@app/domain/auditLines';
-import { BucketWriter, EMPTY_BUCKETS, listRecords } from '@app/domain/buckets';
-import { countLines, getLineResult, isLineListed } from '@app/domain/counting';
-import type { AuditEntryDraft } from '@app/domain/mutations';
-import { normalizeTag } from '@app/domain/tags';
+import { createUnexpectedLine, resolveLineId } from '@app/domain/audits/auditLines';
+import { countLines, getLineResult, isLineListed } from '@app/domain/audits/counting';
+import { normalizeTag } from '@app/domain/items/tags';
+import type { Author } from '@app/domain/replica/applyMutations';
+import { BucketWriter, EMPTY_BUCKETS, listRecords } from '@app/domain/replica/buckets';
+import type { AuditEntryDraft } from '@app/domain/replica/mutations';
 
 import { FakeApiError, requireFound } from './errors';
 import type { FakeStore } from './FakeStore';

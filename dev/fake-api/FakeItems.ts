@@ -1,12 +1,12 @@
 import { v4 as uuidv4 } from 'uuid';
 
 import type * as api from '@app/api/generated';
-import type { Author } from '@app/domain/applyMutations';
-import { BucketWriter, getRecord, listRecords } from '@app/domain/buckets';
-import { findDuplicates, findRuleViolations } from '@app/domain/itemRules';
-import type { NewItem } from '@app/domain/mutations';
-import { computeAdjustedStock } from '@app/domain/quantity';
-import { normalizeTag } from '@app/domain/tags';
+import { findDuplicates, findRuleViolations } from '@app/domain/items/itemRules';
+import { computeAdjustedStock } from '@app/domain/items/quantity';
+import { normalizeTag } from '@app/domain/items/tags';
+import type { Author } from '@app/domain/replica/applyMutations';
+import { BucketWriter, getRecord, listRecords } from '@app/domain/replica/buckets';
+import type { NewItem } from '@app/domain/replica/mutations';
 
 import { FakeApiError, requireFound } from './errors';
 import type { FakeStore } from './FakeStore';

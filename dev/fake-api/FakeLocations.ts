@@ -1,9 +1,9 @@
 import { v4 as uuidv4 } from 'uuid';
 
 import type * as api from '@app/api/generated';
-import type { Author } from '@app/domain/applyMutations';
-import { listRecords } from '@app/domain/buckets';
 import { createLocationNameSchema } from '@app/domain/locations';
+import type { Author } from '@app/domain/replica/applyMutations';
+import { listRecords } from '@app/domain/replica/buckets';
 
 import { FakeApiError, requireFound } from './errors';
 import type { FakeStore } from './FakeStore';

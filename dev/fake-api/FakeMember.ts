@@ -1,4 +1,4 @@
-import type { Author } from '@app/domain/applyMutations';
+import type { Author } from '@app/domain/replica/applyMutations';
 
 import { FakeAudits } from './FakeAudits';
 import { FakeItems } from './FakeItems';

@@ -8,10 +8,10 @@ import type {
   StoreCreate,
   Tombstone,
 } from '@app/api/generated';
-import { applyMutations, type Author } from '@app/domain/applyMutations';
-import { EMPTY_BUCKETS, listRecords } from '@app/domain/buckets';
-import type { Mutation, MutationDraft } from '@app/domain/mutations';
-import type { StoreData } from '@app/domain/storeData';
+import { applyMutations, type Author } from '@app/domain/replica/applyMutations';
+import { EMPTY_BUCKETS, listRecords } from '@app/domain/replica/buckets';
+import type { Mutation, MutationDraft } from '@app/domain/replica/mutations';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 const DEFAULT_PICK_LISTS: Omit<PickList, 'storeId'>[] = [
   { kind: 'colour', values: ['Yellow', 'White', 'Rose', 'Two-tone'] },

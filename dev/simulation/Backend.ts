@@ -1,6 +1,6 @@
 import { type ApiClient, createApiClient } from '@app/api/client';
 import * as api from '@app/api/generated';
-import { applyChangePages, type StoreData } from '@app/domain/storeData';
+import { applyChangePages, type StoreData } from '@app/domain/replica/storeData';
 
 import logins from '../logins.json';
 import { buildItem } from '../testing/factories';

@@ -1,6 +1,6 @@
 import type { Authentication } from '@app/api/generated';
-import type { Mutation, MutationDraft } from '@app/domain/mutations';
-import { listRelatedRejections } from '@app/domain/rejections';
+import type { Mutation, MutationDraft } from '@app/domain/replica/mutations';
+import { listRelatedRejections } from '@app/domain/replica/rejections';
 import type { ReplicaState } from '@app/redux/replicaSlice';
 import { Session } from '@app/sync/Session';
 import type { Workspace } from '@app/sync/Workspace';

@@ -2,9 +2,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Item, ItemEvent } from '@app/api/generated';
-import { applyMutations } from '@app/domain/applyMutations';
-import { listRecords } from '@app/domain/buckets';
-import type { Mutation } from '@app/domain/mutations';
+import { applyMutations } from '@app/domain/replica/applyMutations';
+import { listRecords } from '@app/domain/replica/buckets';
+import type { Mutation } from '@app/domain/replica/mutations';
 import type { ReplicaState } from '@app/redux/replicaSlice';
 
 import type { ServerRecords } from './Backend';

@@ -1,8 +1,8 @@
-import { resolveLineId } from '@app/domain/auditLines';
-import { listRecords } from '@app/domain/buckets';
+import { resolveLineId } from '@app/domain/audits/auditLines';
 import { deriveLocationId } from '@app/domain/locations';
-import { createItemUpdate, type MutationDraft } from '@app/domain/mutations';
-import type { StoreData } from '@app/domain/storeData';
+import { listRecords } from '@app/domain/replica/buckets';
+import { createItemUpdate, type MutationDraft } from '@app/domain/replica/mutations';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 import { buildItem } from '../testing/factories';
 import type { UserAction } from './scenario';

@@ -4,7 +4,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import axios, { type AxiosAdapter, AxiosError, type AxiosResponse } from 'axios';
 
 import type { Item, Member } from '@app/api/generated';
-import type { MutationDraft } from '@app/domain/mutations';
+import type { MutationDraft } from '@app/domain/replica/mutations';
 import type { ReplicaState } from '@app/redux/replicaSlice';
 import { selectItem } from '@app/redux/selectors';
 import { Session, type SessionState } from '@app/sync/Session';

@@ -2,8 +2,8 @@
 import { v4 as uuidv4 } from 'uuid';
 
 import type { Audit, AuditLine, Item, LineEntry } from '@app/api/generated';
-import { createUnexpectedLine } from '@app/domain/auditLines';
-import { countLines } from '@app/domain/counting';
+import { createUnexpectedLine } from '@app/domain/audits/auditLines';
+import { countLines } from '@app/domain/audits/counting';
 
 export const STORE_ID = '00000000-0000-4000-8000-000000000001';
 export const USER_ID = '00000000-0000-4000-8000-000000000002';

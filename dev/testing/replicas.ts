@@ -1,7 +1,7 @@
 /** Redux actions and stores for tests of persistence. */
 import type { ChangePage } from '@app/api/generated';
 import type { KeyValueStorage } from '@app/device/types';
-import type { Mutation } from '@app/domain/mutations';
+import type { Mutation } from '@app/domain/replica/mutations';
 import { mutationsQueued, pullCompleted } from '@app/redux/replicaSlice';
 import { openPersistentStore, type PersistentStore } from '@app/redux/store';
 

@@ -1,4 +1,4 @@
-import { normalizeTag } from '../tags';
+import { normalizeTag } from '../items/tags';
 
 const AGREEING_FRAME_COUNT = 3;
 const WINDOW_FRAME_COUNT = 6;

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { buildItem } from '@dev/testing/factories';
 
-import { createBuckets } from '../buckets';
-import { findRecordByTag, isTagPrefix } from '../tagIndex';
+import { findRecordByTag, isTagPrefix } from '../items/tagIndex';
+import { createBuckets } from '../replica/buckets';
 import { ReaderInputParser } from './ReaderInputParser';
 
 const ENTER = '⏎';

@@ -1,4 +1,4 @@
-import { normalizeTag } from '../tags';
+import { normalizeTag } from '../items/tags';
 
 const IDLE_TIMEOUT_MS = 100;
 const PREFIX_TIMEOUT_MS = 500;

@@ -1,7 +1,7 @@
 import { AUDIT_ID, buildEntry, buildItem, buildLine, USER_ID } from '@dev/testing/factories';
 
-import { createBuckets } from '../buckets';
-import { addEntry } from '../counting';
+import { addEntry } from '../audits/counting';
+import { createBuckets } from '../replica/buckets';
 import { planAuditScan } from './planAuditScan';
 
 const OTHER_USER = { userId: 'other-user' };

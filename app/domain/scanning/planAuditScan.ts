@@ -1,10 +1,10 @@
 import type { AuditLine } from '@app/api/generated';
 
-import { resolveLineId } from '../auditLines';
-import { EMPTY_BUCKETS, getRecord } from '../buckets';
-import { getCountedLocationId, listEffectiveEntries } from '../lineNotes';
-import type { MutationDraft } from '../mutations';
-import type { StoreData } from '../storeData';
+import { resolveLineId } from '../audits/auditLines';
+import { getCountedLocationId, listEffectiveEntries } from '../audits/lineNotes';
+import { EMPTY_BUCKETS, getRecord } from '../replica/buckets';
+import type { MutationDraft } from '../replica/mutations';
+import type { StoreData } from '../replica/storeData';
 
 interface AuditScan {
   auditId: string;

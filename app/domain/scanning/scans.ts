@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_TAG_LENGTH, normalizeTag, type TagField } from '../tags';
+import { MAX_TAG_LENGTH, normalizeTag, type TagField } from '../items/tags';
 
 /** One read of a normalised tag. `timestampMs` is the native time of the reader's last keystroke. */
 export type Scan =

@@ -1,6 +1,6 @@
 import { buildItem } from '@dev/testing/factories';
 
-import { createBuckets } from '../buckets';
+import { createBuckets } from '../replica/buckets';
 import { createMoveMutations, listMovableItemIds } from './trayMoves';
 
 it('lists only the items that exist and are in another location', () => {

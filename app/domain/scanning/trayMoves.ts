@@ -1,8 +1,8 @@
 /** Moving a scanned tray to one location. */
 import type { Item } from '@app/api/generated';
 
-import { type Buckets, getRecord } from '../buckets';
-import type { MutationDraft } from '../mutations';
+import { type Buckets, getRecord } from '../replica/buckets';
+import type { MutationDraft } from '../replica/mutations';
 
 // The server's limit for one request.
 const MAX_MOVED_ITEM_COUNT = 5000;

@@ -1,5 +1,5 @@
 /** Phrases that name a solid metal: `gold`, `rose gold`, `22k`, `916`. */
-import { isGold } from '../metals';
+import { isGold } from '../items/metals';
 import { createStoneWeightCriterion } from './amountRules';
 import {
   capitalizeLabel,

@@ -1,6 +1,6 @@
 import type { Item } from '@app/api/generated';
 
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../buckets';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../replica/buckets';
 import { compactCode, normalizeWords } from './words';
 
 /** Stands on each side of each code. A search text cannot contain it: it is a control character. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildItem } from '@dev/testing/factories';
 
-import { BucketWriter, createBuckets } from '../buckets';
+import { BucketWriter, createBuckets } from '../replica/buckets';
 import { searchItems } from './searchItems';
 
 const SILVER = { metalType: 'Silver', karat: null };

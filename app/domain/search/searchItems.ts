@@ -1,8 +1,8 @@
 import type { Item } from '@app/api/generated';
 
-import type { Buckets } from '../buckets';
-import { type ItemSort, sortItems } from '../itemSorts';
-import { normalizeTag } from '../tags';
+import { normalizeTag } from '../items/tags';
+import type { Buckets } from '../replica/buckets';
+import { type ItemSort, sortItems } from '../stock/itemSorts';
 import {
   CODE_SUBSTRING_MATCH,
   CODE_SUFFIX_MATCH,

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { ItemEvent } from '@app/api/generated';
-import { SALE_REASON } from '@app/domain/adjustments';
+import { SALE_REASON } from '@app/domain/items/adjustments';
 
 export interface ActivityEntry {
   event: ItemEvent;

@@ -2,8 +2,8 @@
 import dayjs from 'dayjs';
 
 import type { Audit } from '@app/api/generated';
-import type { WeightTotals } from '@app/domain/auditWeights';
-import type { AuditCounts, LineResult } from '@app/domain/counting';
+import type { WeightTotals } from '@app/domain/audits/auditWeights';
+import type { AuditCounts, LineResult } from '@app/domain/audits/counting';
 import { fromThousandths } from '@app/domain/decimals';
 import {
   formatCount,
@@ -13,7 +13,7 @@ import {
   formatTime,
   formatWeight,
 } from '@app/domain/format';
-import type { StoreData } from '@app/domain/storeData';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 export const RESULT_LABELS: Record<LineResult, string> = {
   pending: 'Not counted yet',

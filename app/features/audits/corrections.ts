@@ -6,7 +6,7 @@ import {
   joinDetails,
   STATUS_LABELS,
 } from '@app/domain/format';
-import { getNaturalSortKey } from '@app/domain/sortedRecords';
+import { getNaturalSortKey } from '@app/domain/replica/sortedRecords';
 
 /** By `getCorrectionKey`. */
 export type Selections = Record<string, CorrectionSelection | undefined>;

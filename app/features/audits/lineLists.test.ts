@@ -1,4 +1,4 @@
-import { createBuckets } from '@app/domain/buckets';
+import { createBuckets } from '@app/domain/replica/buckets';
 import { buildLine } from '@dev/testing/factories';
 
 import { partitionByTab, searchLines, sortLines, summarizeLocations } from './lineLists';

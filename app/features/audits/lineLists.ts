@@ -2,13 +2,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { AuditLine } from '@app/api/generated';
-import type { Buckets } from '@app/domain/buckets';
-import { getLineResult, isLineListed } from '@app/domain/counting';
+import { getLineResult, isLineListed } from '@app/domain/audits/counting';
+import { getMisplacedLocationId, getOverQuantity } from '@app/domain/audits/lineNotes';
 import { formatMetal } from '@app/domain/format';
-import { getMisplacedLocationId, getOverQuantity } from '@app/domain/lineNotes';
+import type { Buckets } from '@app/domain/replica/buckets';
+import { createRecordSorter, getNaturalSortKey } from '@app/domain/replica/sortedRecords';
+import type { StoreData } from '@app/domain/replica/storeData';
 import { normalizeWords } from '@app/domain/search/words';
-import { createRecordSorter, getNaturalSortKey } from '@app/domain/sortedRecords';
-import type { StoreData } from '@app/domain/storeData';
 
 type Lines = readonly AuditLine[];
 

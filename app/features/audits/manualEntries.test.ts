@@ -1,4 +1,4 @@
-import { addEntry } from '@app/domain/counting';
+import { addEntry } from '@app/domain/audits/counting';
 import { buildEntry, buildLine } from '@dev/testing/factories';
 
 import { createToggle, typedQuantitySchema } from './manualEntries';

@@ -2,10 +2,10 @@
 import { z } from 'zod';
 
 import type { AuditLine } from '@app/api/generated';
-import { undoEntry } from '@app/domain/counting';
+import { undoEntry } from '@app/domain/audits/counting';
 import { formatInteger } from '@app/domain/format';
-import type { AuditEntryDraft } from '@app/domain/mutations';
-import { MAX_QUANTITY } from '@app/domain/quantity';
+import { MAX_QUANTITY } from '@app/domain/items/quantity';
+import type { AuditEntryDraft } from '@app/domain/replica/mutations';
 
 export interface ManualEntry {
   entry: AuditEntryDraft;

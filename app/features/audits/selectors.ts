@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listRecords } from '@app/domain/buckets';
+import { listRecords } from '@app/domain/replica/buckets';
 import {
   selectIsOffline,
   selectItemCount,

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Item } from '@app/api/generated';
 import { formatRecentDateTime, joinDetails } from '@app/domain/format';
-import { listActiveFields } from '@app/domain/itemFilters';
-import { sortItems } from '@app/domain/itemSorts';
+import { listActiveFields } from '@app/domain/stock/itemFilters';
+import { sortItems } from '@app/domain/stock/itemSorts';
 import { EMPTY_FIELD_LABELS, formatFilterValue } from '@app/features/stock/filterValues';
 import { selectListedItems, selectStockQuery } from '@app/features/stock/selectors';
 import type { StackRoutes } from '@app/navigation/routes';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Item } from '@app/api/generated';
-import { type Bucket, listBucketRecords, memoizeByBucket } from '@app/domain/buckets';
+import { type Bucket, listBucketRecords, memoizeByBucket } from '@app/domain/replica/buckets';
 import { selectItems } from '@app/redux/selectors';
 
 type CountsByLocationId = Map<string, number>;

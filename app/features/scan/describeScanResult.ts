@@ -1,13 +1,13 @@
 import type { AuditLine } from '@app/api/generated';
 import type { BadgeTone } from '@app/components/Badge';
 import type { IconName } from '@app/components/Icon';
-import { formatInteger, joinDetails } from '@app/domain/format';
 import {
   getMisplacedLocationId,
   getOverQuantity,
   listStockChangeNotes,
-} from '@app/domain/lineNotes';
-import type { ItemStatus } from '@app/domain/quantity';
+} from '@app/domain/audits/lineNotes';
+import { formatInteger, joinDetails } from '@app/domain/format';
+import type { ItemStatus } from '@app/domain/items/quantity';
 import type { ScanResult } from '@app/domain/scanning/scanResults';
 
 interface ScanStatus {

@@ -1,15 +1,15 @@
 import type { PickList } from '@app/api/generated';
-import { listRecords } from '@app/domain/buckets';
 import { STATUS_LABELS } from '@app/domain/format';
+import type { ItemStatus } from '@app/domain/items/quantity';
+import { listRecords } from '@app/domain/replica/buckets';
+import { getNaturalSortKey } from '@app/domain/replica/sortedRecords';
+import type { StoreData } from '@app/domain/replica/storeData';
 import {
   type AmountField,
   countFieldValues,
   type FilterField,
   type FilterValue,
-} from '@app/domain/itemFilters';
-import type { ItemStatus } from '@app/domain/quantity';
-import { getNaturalSortKey } from '@app/domain/sortedRecords';
-import type { StoreData } from '@app/domain/storeData';
+} from '@app/domain/stock/itemFilters';
 
 type ValueSources = Pick<StoreData, 'items' | 'locations' | 'pickLists'>;
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { filterItems } from '@app/domain/itemFilters';
 import { searchItems } from '@app/domain/search/searchItems';
+import { filterItems } from '@app/domain/stock/itemFilters';
 import { selectItems } from '@app/redux/selectors';
 import type { StockQuery } from '@app/redux/stockQuerySlice';
 import type { RootState } from '@app/redux/store';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ItemFilters } from '@app/domain/itemFilters';
+import type { ItemFilters } from '@app/domain/stock/itemFilters';
 import { useAppDispatch } from '@app/redux/hooks';
 import { stockQueryChanged } from '@app/redux/stockQuerySlice';
 

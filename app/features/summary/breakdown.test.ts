@@ -1,6 +1,6 @@
-import { createBuckets } from '@app/domain/buckets';
-import { filterItems } from '@app/domain/itemFilters';
-import { summarizeStock } from '@app/domain/stockSummary';
+import { createBuckets } from '@app/domain/replica/buckets';
+import { filterItems } from '@app/domain/stock/itemFilters';
+import { summarizeStock } from '@app/domain/stock/stockSummary';
 import { buildItem, LOCATION_ID } from '@dev/testing/factories';
 
 import { chooseMeasure, listBreakdownEntries } from './breakdown';

@@ -1,9 +1,9 @@
 /** The summary's groups as rows: named, ordered, and each with the filters that list its items. */
 import type { Item } from '@app/api/generated';
 import { formatMetal } from '@app/domain/format';
-import type { ItemFilters } from '@app/domain/itemFilters';
-import type { StockGrouping, StockSummary, StockTotals } from '@app/domain/stockSummary';
-import type { StoreData } from '@app/domain/storeData';
+import type { StoreData } from '@app/domain/replica/storeData';
+import type { ItemFilters } from '@app/domain/stock/itemFilters';
+import type { StockGrouping, StockSummary, StockTotals } from '@app/domain/stock/stockSummary';
 import { formatFilterValue } from '@app/features/stock/filterValues';
 import type { Tone } from '@app/theme/colors';
 

@@ -1,5 +1,5 @@
-import { createBuckets } from '@app/domain/buckets';
-import { summarizeStock } from '@app/domain/stockSummary';
+import { createBuckets } from '@app/domain/replica/buckets';
+import { summarizeStock } from '@app/domain/stock/stockSummary';
 import { buildItem } from '@dev/testing/factories';
 
 import { formatCompactWeight, formatDaysSince, formatSummaryMessage } from './summaryText';

@@ -10,8 +10,8 @@ import {
   formatWeight,
   joinDetails,
 } from '@app/domain/format';
-import { AMOUNT_FIELDS } from '@app/domain/itemFilters';
-import { getFineGoldMg, type StockSummary, type StockTotals } from '@app/domain/stockSummary';
+import { AMOUNT_FIELDS } from '@app/domain/stock/itemFilters';
+import { getFineGoldMg, type StockSummary, type StockTotals } from '@app/domain/stock/stockSummary';
 import { EMPTY_FIELD_LABELS } from '@app/features/stock/filterValues';
 
 import { listBreakdownEntries } from './breakdown';

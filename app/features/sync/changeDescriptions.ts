@@ -1,9 +1,9 @@
 /** Queued and refused changes in the user's words. */
 import type { IconName } from '@app/components/Icon';
-import { getRecord } from '@app/domain/buckets';
 import { formatCount, formatInteger, joinDetails, STATUS_LABELS } from '@app/domain/format';
-import type { Mutation } from '@app/domain/mutations';
-import type { StoreData } from '@app/domain/storeData';
+import { getRecord } from '@app/domain/replica/buckets';
+import type { Mutation } from '@app/domain/replica/mutations';
+import type { StoreData } from '@app/domain/replica/storeData';
 import type { QueuedPhoto } from '@app/redux/photoQueueSlice';
 
 export interface ChangeDescription {

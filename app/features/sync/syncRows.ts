@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { RejectedMutation } from '@app/domain/mutations';
+import type { RejectedMutation } from '@app/domain/replica/mutations';
 import type { QueuedPhoto } from '@app/redux/photoQueueSlice';
 import { selectStoreData } from '@app/redux/selectors';
 import type { RootState } from '@app/redux/store';

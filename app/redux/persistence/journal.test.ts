@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listRecords } from '@app/domain/buckets';
+import { listRecords } from '@app/domain/replica/buckets';
 import { buildItem } from '@dev/testing/factories';
 import { MemoryStorage } from '@dev/testing/MemoryStorage';
 import { buildPullAction, openReplica } from '@dev/testing/replicas';

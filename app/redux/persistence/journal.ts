@@ -5,7 +5,7 @@
  */
 import { shallowEqual } from 'react-redux';
 
-import { type Bucket, listBucketRecords, listDifferingRecords } from '@app/domain/buckets';
+import { type Bucket, listBucketRecords, listDifferingRecords } from '@app/domain/replica/buckets';
 
 import { isBucketPart, isCachePart, JOURNAL_PART_PREFIX, type Parts } from './replicaParts';
 

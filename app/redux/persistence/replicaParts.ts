@@ -1,6 +1,11 @@
 /** The stored layout of the replica: small parts, so that a change rewrites few of them. */
-import { type Bucket, type Buckets, EMPTY_BUCKET, EMPTY_BUCKETS } from '@app/domain/buckets';
-import type { StoreData } from '@app/domain/storeData';
+import {
+  type Bucket,
+  type Buckets,
+  EMPTY_BUCKET,
+  EMPTY_BUCKETS,
+} from '@app/domain/replica/buckets';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 import { EMPTY_CACHE, type PersistedReplica } from '../replicaSlice';
 import { splitIntoChunks, type StoredParts } from './PartStorage';

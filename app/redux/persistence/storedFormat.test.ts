@@ -5,7 +5,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getRecord } from '@app/domain/buckets';
+import { getRecord } from '@app/domain/replica/buckets';
 import { AUDIT_ID, buildAudit, buildItem, buildLine, LOCATION_ID } from '@dev/testing/factories';
 import { MemoryStorage } from '@dev/testing/MemoryStorage';
 import { buildPullAction, buildQueueAction, openReplica, SERVER_TIME } from '@dev/testing/replicas';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Audit } from '@app/api/generated';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { type AuditCounts, countLines } from '@app/domain/counting';
+import { type AuditCounts, countLines } from '@app/domain/audits/counting';
 import { formatInteger, joinDetails } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@app/components/ProgressBar';
 import { Text } from '@app/components/Text';
-import type { AuditCounts } from '@app/domain/counting';
+import type { AuditCounts } from '@app/domain/audits/counting';
 import { formatInteger } from '@app/domain/format';
 import { TEXT_VARIANTS } from '@app/theme/typography';
 

@@ -2,7 +2,7 @@ import type { AuditLine } from '@app/api/generated';
 import { IconTile } from '@app/components/IconTile';
 import { Row, type RowProps } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import { getLineTitle, listLineNotes } from '@app/domain/lineNotes';
+import { getLineTitle, listLineNotes } from '@app/domain/audits/lineNotes';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';

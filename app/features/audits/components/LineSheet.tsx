@@ -6,6 +6,7 @@ import { IconTile } from '@app/components/IconTile';
 import { PromptDialog } from '@app/components/overlays/PromptDialog';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { Row } from '@app/components/Row';
+import { getLineTitle } from '@app/domain/audits/lineNotes';
 import {
   formatInteger,
   formatMetal,
@@ -13,8 +14,7 @@ import {
   formatWeight,
   joinDetails,
 } from '@app/domain/format';
-import { getLineTitle } from '@app/domain/lineNotes';
-import { findRecordByTag } from '@app/domain/tagIndex';
+import { findRecordByTag } from '@app/domain/items/tagIndex';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem, selectItems } from '@app/redux/selectors';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { AuditLine } from '@app/api/generated';
 import { Badge, type BadgeTone } from '@app/components/Badge';
-import { getMissingQuantity } from '@app/domain/auditWeights';
-import { getLineResult, type LineResult } from '@app/domain/counting';
+import { getMissingQuantity } from '@app/domain/audits/auditWeights';
+import { getLineResult, type LineResult } from '@app/domain/audits/counting';
 import { formatCount, joinDetails } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';

@@ -3,9 +3,9 @@ import { memo } from 'react';
 import type { AuditLine } from '@app/api/generated';
 import { IconButton } from '@app/components/IconButton';
 import { useToast } from '@app/components/overlays/ToastProvider';
+import { getLineTitle } from '@app/domain/audits/lineNotes';
 import { getErrorMessage } from '@app/domain/errors';
 import { formatMetal, joinDetails } from '@app/domain/format';
-import { getLineTitle } from '@app/domain/lineNotes';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { AuditLine } from '@app/api/generated';
 import { EmptyState } from '@app/components/EmptyState';
 import { SegmentedControl } from '@app/components/SegmentedControl';
-import { type Buckets, getRecord } from '@app/domain/buckets';
 import { formatInteger } from '@app/domain/format';
+import { type Buckets, getRecord } from '@app/domain/replica/buckets';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';
 

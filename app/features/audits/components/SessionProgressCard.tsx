@@ -6,10 +6,10 @@ import { Icon } from '@app/components/Icon';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { computeAuditWeights, hasWeightOrValue } from '@app/domain/auditWeights';
-import type { Buckets } from '@app/domain/buckets';
-import { countLines } from '@app/domain/counting';
+import { computeAuditWeights, hasWeightOrValue } from '@app/domain/audits/auditWeights';
+import { countLines } from '@app/domain/audits/counting';
 import { formatCount } from '@app/domain/format';
+import type { Buckets } from '@app/domain/replica/buckets';
 import { GROUP_RADIUS, MIN_TOUCH_SIZE, ROW_PADDING, SCREEN_MARGIN } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 

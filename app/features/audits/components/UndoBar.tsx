@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Text } from '@app/components/Text';
 import { TextButton } from '@app/components/TextButton';
-import { getLineTitle } from '@app/domain/lineNotes';
+import { getLineTitle } from '@app/domain/audits/lineNotes';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 

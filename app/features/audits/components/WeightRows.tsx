@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import type { AuditWeights, WeightTotals } from '@app/domain/auditWeights';
+import type { AuditWeights, WeightTotals } from '@app/domain/audits/auditWeights';
 import { fromThousandths } from '@app/domain/decimals';
 import { formatCount, formatPrice } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';

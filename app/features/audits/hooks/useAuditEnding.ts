@@ -5,8 +5,8 @@ import type { ApiClient } from '@app/api/client';
 import { closeAudit, discardAudit } from '@app/api/generated';
 import { useConfirmation } from '@app/components/overlays/OverlayHost';
 import { useToast } from '@app/components/overlays/ToastProvider';
-import { EMPTY_BUCKETS } from '@app/domain/buckets';
-import { countLines } from '@app/domain/counting';
+import { countLines } from '@app/domain/audits/counting';
+import { EMPTY_BUCKETS } from '@app/domain/replica/buckets';
 import { selectAudit, selectAuditLines } from '@app/redux/selectors';
 import { useWorkspace } from '@app/sync/hooks';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import type { AuditLine } from '@app/api/generated';
-import { type Buckets, EMPTY_BUCKETS } from '@app/domain/buckets';
+import { type Buckets, EMPTY_BUCKETS } from '@app/domain/replica/buckets';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectAuditLines } from '@app/redux/selectors';
 import type { RootState } from '@app/redux/store';

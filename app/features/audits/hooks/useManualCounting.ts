@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import type { AuditLine } from '@app/api/generated';
 import { useDevice } from '@app/device/DeviceContext';
-import type { AuditEntryDraft, MutationDraft } from '@app/domain/mutations';
+import type { AuditEntryDraft, MutationDraft } from '@app/domain/replica/mutations';
 import { useWorkspace } from '@app/sync/hooks';
 
 import type { ManualEntry } from '../manualEntries';

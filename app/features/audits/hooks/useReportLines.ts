@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { type AuditLine, listAuditLines } from '@app/api/generated';
 import { fetchAllPages } from '@app/api/pagination';
-import { type Buckets, createBuckets } from '@app/domain/buckets';
+import { type Buckets, createBuckets } from '@app/domain/replica/buckets';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectAuditLines, selectLocationsById } from '@app/redux/selectors';
 import { useCachedQuery } from '@app/sync/useCachedQuery';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { computeAuditWeights } from '@app/domain/auditWeights';
-import { createBuckets } from '@app/domain/buckets';
+import { computeAuditWeights } from '@app/domain/audits/auditWeights';
+import { createBuckets } from '@app/domain/replica/buckets';
 import { buildAudit, buildEntry, buildLine } from '@dev/testing/factories';
 
 import { stackBlocks } from './drawing';

@@ -2,8 +2,8 @@
 import dayjs from 'dayjs';
 
 import type { Audit, AuditLine } from '@app/api/generated';
-import { getMissingQuantity } from '@app/domain/auditWeights';
-import { hasLateEntry } from '@app/domain/counting';
+import { getMissingQuantity } from '@app/domain/audits/auditWeights';
+import { hasLateEntry } from '@app/domain/audits/counting';
 import { formatCount, formatDateTime, formatInteger } from '@app/domain/format';
 import { LIGHT_COLORS } from '@app/theme/colors';
 

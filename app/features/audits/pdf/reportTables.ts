@@ -4,8 +4,9 @@ import {
   getLineTotals,
   getMissingQuantity,
   type WeightTotals,
-} from '@app/domain/auditWeights';
-import { getLineResult, type LineResult } from '@app/domain/counting';
+} from '@app/domain/audits/auditWeights';
+import { getLineResult, type LineResult } from '@app/domain/audits/counting';
+import { getLineTitle, listLineNotes } from '@app/domain/audits/lineNotes';
 import { fromThousandths } from '@app/domain/decimals';
 import {
   formatCount,
@@ -15,7 +16,6 @@ import {
   formatWeight,
   joinDetails,
 } from '@app/domain/format';
-import { getLineTitle, listLineNotes } from '@app/domain/lineNotes';
 
 import { formatMilligrams, getWeightsFootnote, RESULT_LABELS } from '../auditText';
 import type { LocationSummary } from '../lineLists';

@@ -4,9 +4,9 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { TextField } from '@app/components/form/TextField';
 import { Group } from '@app/components/Group';
-import { type AdjustmentFormValues, SALE_REASON } from '@app/domain/adjustments';
 import { STATUS_LABELS } from '@app/domain/format';
-import type { ItemStatus } from '@app/domain/quantity';
+import { type AdjustmentFormValues, SALE_REASON } from '@app/domain/items/adjustments';
+import type { ItemStatus } from '@app/domain/items/quantity';
 
 import { SuggestionChips } from './SuggestionChips';
 

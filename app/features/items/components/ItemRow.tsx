@@ -12,7 +12,7 @@ import {
   joinDetails,
   STATUS_LABELS,
 } from '@app/domain/format';
-import type { ItemStatus } from '@app/domain/quantity';
+import type { ItemStatus } from '@app/domain/items/quantity';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationName } from '@app/redux/selectors';
 

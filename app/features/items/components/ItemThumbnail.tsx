@@ -1,7 +1,7 @@
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Item } from '@app/api/generated';
-import { isGold } from '@app/domain/metals';
+import { isGold } from '@app/domain/items/metals';
 import { usePhotoUri } from '@app/sync/usePhotoUri';
 import type { Tone } from '@app/theme/colors';
 import { useColors } from '@app/theme/useColors';

@@ -7,9 +7,9 @@ import { Text } from '@app/components/Text';
 import { TextInput } from '@app/components/TextInput';
 import { Touchable } from '@app/components/Touchable';
 import { useDevice } from '@app/device/DeviceContext';
-import type { AdjustmentFormValues } from '@app/domain/adjustments';
 import { formatInteger } from '@app/domain/format';
-import { MAX_QUANTITY } from '@app/domain/quantity';
+import type { AdjustmentFormValues } from '@app/domain/items/adjustments';
+import { MAX_QUANTITY } from '@app/domain/items/quantity';
 import { FONTS } from '@app/theme/typography';
 import { useColors } from '@app/theme/useColors';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
-import { listItemRejections } from '@app/domain/rejections';
+import { listItemRejections } from '@app/domain/replica/rejections';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { DeletedItemState } from '../components/DeletedItemState';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@app/api/generated';
 import { Banner } from '@app/components/Banner';
 import { formatCount } from '@app/domain/format';
-import { listItemRejections } from '@app/domain/rejections';
+import { listItemRejections } from '@app/domain/replica/rejections';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { StatusSheet } from './StatusSheet';

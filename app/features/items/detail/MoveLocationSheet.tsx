@@ -1,7 +1,7 @@
 import type { Item } from '@app/api/generated';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { useToast } from '@app/components/overlays/ToastProvider';
-import { createItemUpdate } from '@app/domain/mutations';
+import { createItemUpdate } from '@app/domain/replica/mutations';
 import { DestinationRows } from '@app/features/locations/components/DestinationRows';
 import { selectLocationName } from '@app/redux/selectors';
 import { useWorkspace } from '@app/sync/hooks';

@@ -4,9 +4,9 @@ import type { IconName } from '@app/components/Icon';
 import { IconTile } from '@app/components/IconTile';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { useToast } from '@app/components/overlays/ToastProvider';
-import { createStatusChange, getQuantityForStatus } from '@app/domain/adjustments';
 import { formatInteger, STATUS_LABELS } from '@app/domain/format';
-import type { ItemStatus } from '@app/domain/quantity';
+import { createStatusChange, getQuantityForStatus } from '@app/domain/items/adjustments';
+import type { ItemStatus } from '@app/domain/items/quantity';
 import { useWorkspace } from '@app/sync/hooks';
 
 import { STATUS_TONES } from '../components/ItemRow';

@@ -5,9 +5,9 @@ import { Chip } from '@app/components/Chip';
 import { FieldError } from '@app/components/form/FieldFrame';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { findDuplicates } from '@app/domain/itemRules';
-import { isReusableTag } from '@app/domain/tagReuse';
-import { normalizeTag, type TagField } from '@app/domain/tags';
+import { findDuplicates } from '@app/domain/items/itemRules';
+import { isReusableTag } from '@app/domain/items/tagReuse';
+import { normalizeTag, type TagField } from '@app/domain/items/tags';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

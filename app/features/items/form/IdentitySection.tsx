@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Chip } from '@app/components/Chip';
 import { TextField } from '@app/components/form/TextField';
 import { Group } from '@app/components/Group';
-import { generateNumber } from '@app/domain/generatedNumbers';
+import { generateNumber } from '@app/domain/items/generatedNumbers';
 import { useAppStore } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

@@ -6,7 +6,7 @@ import { PickerField } from '@app/components/form/PickerField';
 import { TextField } from '@app/components/form/TextField';
 import { Group } from '@app/components/Group';
 import { Text } from '@app/components/Text';
-import { isGold } from '@app/domain/metals';
+import { isGold } from '@app/domain/items/metals';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectPickListValues } from '@app/redux/selectors';
 

@@ -1,6 +1,6 @@
 import { Banner } from '@app/components/Banner';
 import { formatCount } from '@app/domain/format';
-import { listRelatedRejections } from '@app/domain/rejections';
+import { listRelatedRejections } from '@app/domain/replica/rejections';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
 

@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@app/components/Chip';
 import { TextField } from '@app/components/form/TextField';
 import { Text } from '@app/components/Text';
-import { findRecordByTag } from '@app/domain/tagIndex';
-import { normalizeTag, type TagField } from '@app/domain/tags';
+import { findRecordByTag } from '@app/domain/items/tagIndex';
+import { normalizeTag, type TagField } from '@app/domain/items/tags';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

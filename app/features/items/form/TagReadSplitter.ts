@@ -1,4 +1,4 @@
-import { normalizeTag } from '@app/domain/tags';
+import { normalizeTag } from '@app/domain/items/tags';
 
 /**
  * Separates the tags that a reader types into one text field. The first Enter fixes the field's

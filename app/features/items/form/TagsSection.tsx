@@ -6,8 +6,8 @@ import { Chip } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { Icon } from '@app/components/Icon';
 import { Row } from '@app/components/Row';
-import { generateNumber } from '@app/domain/generatedNumbers';
-import type { TagField } from '@app/domain/tags';
+import { generateNumber } from '@app/domain/items/generatedNumbers';
+import type { TagField } from '@app/domain/items/tags';
 import { BarcodeCapture } from '@app/features/scan/components/BarcodeCapture';
 
 import { TagInput } from './TagInput';

@@ -1,4 +1,4 @@
-import { createBuckets } from '@app/domain/buckets';
+import { createBuckets } from '@app/domain/replica/buckets';
 import { buildItem } from '@dev/testing/factories';
 
 import { listCategories, suggestCategories } from './categories';

@@ -1,5 +1,10 @@
 import type { Item } from '@app/api/generated';
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '@app/domain/buckets';
+import {
+  type Bucket,
+  type Buckets,
+  listBucketRecords,
+  memoizeByBucket,
+} from '@app/domain/replica/buckets';
 
 const COMMON_CATEGORIES = [
   'Ring',

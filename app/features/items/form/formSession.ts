@@ -7,9 +7,9 @@ import {
   type ItemFormOutput,
   type ItemFormTarget,
   type ItemFormValues,
-} from '@app/domain/itemForm';
-import type { NewItem, RejectedMutation } from '@app/domain/mutations';
-import { listRelatedRejections } from '@app/domain/rejections';
+} from '@app/domain/items/itemForm';
+import type { NewItem, RejectedMutation } from '@app/domain/replica/mutations';
+import { listRelatedRejections } from '@app/domain/replica/rejections';
 import type { StackRoutes } from '@app/navigation/routes';
 import { selectItem, selectLocations } from '@app/redux/selectors';
 import type { RootState } from '@app/redux/store';

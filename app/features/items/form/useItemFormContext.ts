@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useFormContext, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { TextInputProps } from '@app/components/TextInput';
-import type { ItemFormOutput, ItemFormValues } from '@app/domain/itemForm';
+import type { ItemFormOutput, ItemFormValues } from '@app/domain/items/itemForm';
 
 type TextFieldName = Exclude<keyof ItemFormValues, 'reusedTags' | 'statusAtZero'>;
 type ReturnKeyProps = Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;

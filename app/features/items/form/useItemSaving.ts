@@ -1,7 +1,7 @@
 import { useToast } from '@app/components/overlays/ToastProvider';
-import type { ItemFormOutput } from '@app/domain/itemForm';
-import { createItemFormMutations } from '@app/domain/itemFormMutations';
-import { listRelatedRejections, replaceRefusedMutation } from '@app/domain/rejections';
+import type { ItemFormOutput } from '@app/domain/items/itemForm';
+import { createItemFormMutations } from '@app/domain/items/itemFormMutations';
+import { listRelatedRejections, replaceRefusedMutation } from '@app/domain/replica/rejections';
 import { selectItems } from '@app/redux/selectors';
 import { useWorkspace } from '@app/sync/hooks';
 

@@ -7,7 +7,7 @@ import {
   formatWeight,
   STATUS_LABELS,
 } from '@app/domain/format';
-import type { ItemStatus } from '@app/domain/quantity';
+import type { ItemStatus } from '@app/domain/items/quantity';
 import type { Tone } from '@app/theme/colors';
 
 export type EventChange = Pick<ItemEvent, 'type' | 'field' | 'oldValue' | 'newValue'>;

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type ItemEvent, listItemEvents } from '@app/api/generated';
 import { fetchAllPages } from '@app/api/pagination';
-import { getRecord } from '@app/domain/buckets';
+import { getRecord } from '@app/domain/replica/buckets';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';
 import { useWorkspace } from '@app/sync/hooks';

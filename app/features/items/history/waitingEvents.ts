@@ -1,8 +1,8 @@
 /** Predicts the history entries that this phone's queued changes will become. */
 import type { ItemEvent } from '@app/api/generated';
-import type { Mutation, NewItem } from '@app/domain/mutations';
-import { computeAdjustedStock } from '@app/domain/quantity';
-import type { StoreData } from '@app/domain/storeData';
+import { computeAdjustedStock } from '@app/domain/items/quantity';
+import type { Mutation, NewItem } from '@app/domain/replica/mutations';
+import type { StoreData } from '@app/domain/replica/storeData';
 
 import type { EventChange } from './describeEvent';
 

@@ -11,7 +11,7 @@ import { Group } from '@app/components/Group';
 import { useToast } from '@app/components/overlays/ToastProvider';
 import { ModalScreen } from '@app/components/screen/Screen';
 import { useDiscardGuard } from '@app/components/screen/useDiscardGuard';
-import { createAdjustment, createAdjustmentSchema } from '@app/domain/adjustments';
+import { createAdjustment, createAdjustmentSchema } from '@app/domain/items/adjustments';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';

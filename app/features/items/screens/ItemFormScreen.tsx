@@ -14,7 +14,7 @@ import {
   ITEM_FORM_FIELDS,
   type ItemFormOutput,
   type ItemFormValues,
-} from '@app/domain/itemForm';
+} from '@app/domain/items/itemForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppStore } from '@app/redux/hooks';
 import { selectStoreData } from '@app/redux/selectors';

@@ -4,7 +4,7 @@ import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import { TextButton } from '@app/components/TextButton';
-import { getLineTitle } from '@app/domain/lineNotes';
+import { getLineTitle } from '@app/domain/audits/lineNotes';
 import type { ScanResult } from '@app/domain/scanning/scanResults';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';

@@ -4,7 +4,7 @@ import type { Audit } from '@app/api/generated';
 import { Group } from '@app/components/Group';
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
-import { countLines } from '@app/domain/counting';
+import { countLines } from '@app/domain/audits/counting';
 import { formatInteger } from '@app/domain/format';
 import { useFocusedAuditLines } from '@app/features/audits/hooks/useFocusedSelector';
 import { useAppSelector } from '@app/redux/hooks';

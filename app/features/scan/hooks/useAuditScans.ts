@@ -1,10 +1,14 @@
 import { useCallback, useState } from 'react';
 
 import type { AuditLine } from '@app/api/generated';
-import { getRecord } from '@app/domain/buckets';
+import {
+  getLineTitle,
+  getMisplacedLocationId,
+  getOverQuantity,
+} from '@app/domain/audits/lineNotes';
 import { joinDetails } from '@app/domain/format';
-import { getLineTitle, getMisplacedLocationId, getOverQuantity } from '@app/domain/lineNotes';
-import type { Mutation, MutationDraft } from '@app/domain/mutations';
+import { getRecord } from '@app/domain/replica/buckets';
+import type { Mutation, MutationDraft } from '@app/domain/replica/mutations';
 import { planAuditScan } from '@app/domain/scanning/planAuditScan';
 import { ReaderRepeatFilter } from '@app/domain/scanning/ReaderRepeatFilter';
 import {

@@ -1,14 +1,14 @@
 import { useCallback, useMemo } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import type { Buckets } from '@app/domain/buckets';
-import type { TagRegistry } from '@app/domain/scanning/ReaderInputParser';
 import {
   buildTagIndex,
   findRecordByTag,
   isTagPrefix,
   type TaggedRecord,
-} from '@app/domain/tagIndex';
+} from '@app/domain/items/tagIndex';
+import type { Buckets } from '@app/domain/replica/buckets';
+import type { TagRegistry } from '@app/domain/scanning/ReaderInputParser';
 import { useAppStore } from '@app/redux/hooks';
 import { selectAuditLines, selectItems, selectOpenAudit } from '@app/redux/selectors';
 import type { RootState } from '@app/redux/store';

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
+import { findRecordByTag } from '@app/domain/items/tagIndex';
 import { ReaderRepeatFilter } from '@app/domain/scanning/ReaderRepeatFilter';
 import type { Scan } from '@app/domain/scanning/scans';
 import { getTrayEntryKey, type TrayEntry } from '@app/domain/scanning/trayMoves';
-import { findRecordByTag } from '@app/domain/tagIndex';
 import { useAppStore } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

@@ -5,7 +5,7 @@ import type { Audit } from '@app/api/generated';
 import { Chip } from '@app/components/Chip';
 import { TextButton } from '@app/components/TextButton';
 import { useDevice } from '@app/device/DeviceContext';
-import { countLines } from '@app/domain/counting';
+import { countLines } from '@app/domain/audits/counting';
 import { getResultKey, type ScanResult } from '@app/domain/scanning/scanResults';
 import { AuditProgress } from '@app/features/audits/components/AuditProgress';
 import { useFocusedAuditLines } from '@app/features/audits/hooks/useFocusedSelector';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { findRecordByTag } from '@app/domain/items/tagIndex';
 import type { Scan } from '@app/domain/scanning/scans';
-import { findRecordByTag } from '@app/domain/tagIndex';
 import { useAppStore } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';
 

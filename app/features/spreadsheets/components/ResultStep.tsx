@@ -6,7 +6,7 @@ import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { NumberTiles } from '@app/components/NumberTiles';
 import { ModalScreen } from '@app/components/screen/Screen';
-import { listRecords } from '@app/domain/buckets';
+import { listRecords } from '@app/domain/replica/buckets';
 import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';

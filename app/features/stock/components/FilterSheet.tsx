@@ -4,14 +4,14 @@ import { shallowEqual } from 'react-redux';
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { formatCount, formatInteger } from '@app/domain/format';
+import { searchItems } from '@app/domain/search/searchItems';
 import {
   countFieldValues,
   type FilterField,
   filterItems,
   type FilterValue,
   getFilterKey,
-} from '@app/domain/itemFilters';
-import { searchItems } from '@app/domain/search/searchItems';
+} from '@app/domain/stock/itemFilters';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectStoreData } from '@app/redux/selectors';
 import { stockFiltersChanged } from '@app/redux/stockQuerySlice';

@@ -1,7 +1,7 @@
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { ScreenScrollView } from '@app/components/screen/ScreenScrollView';
-import { hasActiveFilters } from '@app/domain/itemFilters';
+import { hasActiveFilters } from '@app/domain/stock/itemFilters';
 import { useAppDispatch } from '@app/redux/hooks';
 import { type StockQuery, stockQueryChanged } from '@app/redux/stockQuerySlice';
 

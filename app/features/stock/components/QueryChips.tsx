@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@app/components/Chip';
-import { FILTER_FIELDS, type FilterField, listActiveFields } from '@app/domain/itemFilters';
 import { parseSearchTerms, removeSearchTerm } from '@app/domain/search/searchTerms';
+import { FILTER_FIELDS, type FilterField, listActiveFields } from '@app/domain/stock/itemFilters';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote, selectLocationsById } from '@app/redux/selectors';
 import { stockFiltersChanged, stockQueryChanged } from '@app/redux/stockQuerySlice';

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Item } from '@app/api/generated';
 import { Group } from '@app/components/Group';
-import { EMPTY_BUCKETS } from '@app/domain/buckets';
-import { findSimilarItems } from '@app/domain/similarItems';
+import { EMPTY_BUCKETS } from '@app/domain/replica/buckets';
+import { findSimilarItems } from '@app/domain/stock/similarItems';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';

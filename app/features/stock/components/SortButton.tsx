@@ -6,7 +6,7 @@ import { Icon } from '@app/components/Icon';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import type { ItemSort } from '@app/domain/itemSorts';
+import type { ItemSort } from '@app/domain/stock/itemSorts';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { stockQueryChanged } from '@app/redux/stockQuerySlice';
 import { MIN_TOUCH_SIZE } from '@app/theme/metrics';

@@ -5,10 +5,10 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 
 import type { Item } from '@app/api/generated';
 import { GroupCell } from '@app/components/Group';
-import type { Buckets } from '@app/domain/buckets';
-import { filterItems } from '@app/domain/itemFilters';
+import type { Buckets } from '@app/domain/replica/buckets';
 import { searchItems } from '@app/domain/search/searchItems';
-import { sumListedWeightMg } from '@app/domain/stockSummary';
+import { filterItems } from '@app/domain/stock/itemFilters';
+import { sumListedWeightMg } from '@app/domain/stock/stockSummary';
 import { ItemRow } from '@app/features/items/components/ItemRow';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems } from '@app/redux/selectors';

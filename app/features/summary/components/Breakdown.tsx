@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ExpandableRows } from '@app/components/ExpandableRows';
 import { Group } from '@app/components/Group';
 import { SegmentedControl } from '@app/components/SegmentedControl';
-import type { StockGrouping, StockSummary } from '@app/domain/stockSummary';
+import type { StockGrouping, StockSummary } from '@app/domain/stock/stockSummary';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';
 

@@ -1,8 +1,8 @@
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { formatCount } from '@app/domain/format';
-import { AMOUNT_FIELDS } from '@app/domain/itemFilters';
-import type { StockSummary } from '@app/domain/stockSummary';
+import { AMOUNT_FIELDS } from '@app/domain/stock/itemFilters';
+import type { StockSummary } from '@app/domain/stock/stockSummary';
 import { EMPTY_FIELD_LABELS } from '@app/features/stock/filterValues';
 import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 

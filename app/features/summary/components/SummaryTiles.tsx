@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { NumberTiles } from '@app/components/NumberTiles';
 import { formatInteger } from '@app/domain/format';
-import { getFineGoldMg, type StockSummary } from '@app/domain/stockSummary';
+import { getFineGoldMg, type StockSummary } from '@app/domain/stock/stockSummary';
 import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectAudits } from '@app/redux/selectors';

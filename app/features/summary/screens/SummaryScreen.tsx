@@ -6,7 +6,7 @@ import { EmptyState } from '@app/components/EmptyState';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/screen/Screen';
 import { useDevice } from '@app/device/DeviceContext';
-import { summarizeStock } from '@app/domain/stockSummary';
+import { summarizeStock } from '@app/domain/stock/stockSummary';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItems, selectStore } from '@app/redux/selectors';
 import { useIsOwner } from '@app/sync/hooks';

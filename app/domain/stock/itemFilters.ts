@@ -1,6 +1,6 @@
 import type { Item } from '@app/api/generated';
 
-import { memoizeByText } from './search/words';
+import { memoizeByText } from '../search/words';
 
 export type FilterField = 'metalType' | 'karat' | 'colour' | 'locationId' | 'status' | 'category';
 export type FilterValue = Item[FilterField];

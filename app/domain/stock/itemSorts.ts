@@ -1,8 +1,8 @@
 import type { Item } from '@app/api/generated';
 
-import type { Buckets } from './buckets';
-import { MAX_QUANTITY } from './quantity';
-import { createRecordSorter, getNaturalSortKey } from './sortedRecords';
+import { MAX_QUANTITY } from '../items/quantity';
+import type { Buckets } from '../replica/buckets';
+import { createRecordSorter, getNaturalSortKey } from '../replica/sortedRecords';
 
 export type ItemSort = 'newest' | 'code' | 'quantity';
 

@@ -1,7 +1,7 @@
 import { buildLine } from '@dev/testing/factories';
 
+import { createBuckets } from '../replica/buckets';
 import { computeAuditWeights } from './auditWeights';
-import { createBuckets } from './buckets';
 
 const computeWeights = (...lines) => computeAuditWeights(createBuckets(lines.map(buildLine)));
 

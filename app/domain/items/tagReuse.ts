@@ -1,7 +1,7 @@
 /** Moves a tag from a sold item to another item. */
+import { createItemUpdate, type MutationDraft, type NewItem } from '../replica/mutations';
 import { generateNumber } from './generatedNumbers';
 import type { Duplicate } from './itemRules';
-import { createItemUpdate, type MutationDraft, type NewItem } from './mutations';
 import type { TagField } from './tags';
 
 type Tags = Pick<NewItem, TagField>;

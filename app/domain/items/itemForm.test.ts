@@ -1,6 +1,6 @@
 import { buildItem, LOCATION_ID } from '@dev/testing/factories';
 
-import { createBuckets } from './buckets';
+import { createBuckets } from '../replica/buckets';
 import { createItemFormSchema, createItemFormValues } from './itemForm';
 import { createItemFormMutations } from './itemFormMutations';
 

@@ -1,9 +1,9 @@
 /** Item rules that span fields or items. `test-vectors/item-rules.json` keeps them equal to the server's. */
 import type { Item } from '@app/api/generated';
 
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../replica/buckets';
+import type { NewItem } from '../replica/mutations';
 import { isGold } from './metals';
-import type { NewItem } from './mutations';
 import { findRecordByTag } from './tagIndex';
 
 export interface RuleViolation {

@@ -1,9 +1,9 @@
 /** An audit's expected and missing gross weight and value. */
 import type { AuditLine } from '@app/api/generated';
 
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
-import { toThousandths } from './decimals';
-import { formatMetal } from './format';
+import { toThousandths } from '../decimals';
+import { formatMetal } from '../format';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../replica/buckets';
 
 export interface WeightTotals {
   expectedMg: number;

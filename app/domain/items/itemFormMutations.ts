@@ -1,9 +1,9 @@
 import type { Item } from '@app/api/generated';
 
+import type { Buckets } from '../replica/buckets';
+import { createItemUpdate, type MutationDraft, type NewItem } from '../replica/mutations';
 import { createAdjustment } from './adjustments';
-import type { Buckets } from './buckets';
 import type { ItemFormOutput, ItemFormTarget } from './itemForm';
-import { createItemUpdate, type MutationDraft, type NewItem } from './mutations';
 import { findRecordByTag } from './tagIndex';
 import { createTagRelease, formatTagReuseReason } from './tagReuse';
 

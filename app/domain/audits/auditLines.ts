@@ -3,8 +3,8 @@ import { v5 as uuidv5 } from 'uuid';
 
 import type { Audit, AuditLine, Item } from '@app/api/generated';
 
-import type { Buckets } from './buckets';
-import { findRecordByTag } from './tagIndex';
+import { findRecordByTag } from '../items/tagIndex';
+import type { Buckets } from '../replica/buckets';
 
 type StockChange = Pick<AuditLine, 'stockChange' | 'soldQty'>;
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildItem } from '@dev/testing/factories';
 
-import { createBuckets } from './buckets';
+import { createBuckets } from '../replica/buckets';
 import { getFineGoldMg, sumListedWeightMg, summarizeStock } from './stockSummary';
 
 const SILVER = { metalType: 'Silver', karat: null };

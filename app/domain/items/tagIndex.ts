@@ -1,6 +1,6 @@
 /** Looks up items and audit lines by normalised tag. */
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
-import { findInsertionIndex } from './sortedRecords';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../replica/buckets';
+import { findInsertionIndex } from '../replica/sortedRecords';
 
 export interface TaggedRecord {
   id: string;

@@ -1,16 +1,16 @@
 /** Totals of the stock. Weights are integer milligrams and values integer thousandths. */
 import type { Item } from '@app/api/generated';
 
+import { toThousandths } from '../decimals';
+import { MAX_KARAT } from '../items/metals';
 import {
   type Bucket,
   type Buckets,
   countRecords,
   listBucketRecords,
   memoizeByBucket,
-} from './buckets';
-import { toThousandths } from './decimals';
+} from '../replica/buckets';
 import { type AmountField, getCategoryKey } from './itemFilters';
-import { MAX_KARAT } from './metals';
 
 export interface StockTotals {
   itemCount: number;

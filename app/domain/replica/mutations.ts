@@ -1,7 +1,7 @@
 /** The changes that a user can make offline. These types are stored on the phone. */
 import type { Item, ItemChanges } from '@app/api/generated';
 
-import type { ItemStatus } from './quantity';
+import type { ItemStatus } from '../items/quantity';
 
 export type NewItem = Omit<Item, 'storeId' | 'photoUrl' | 'createdBy' | 'createdAt' | 'updatedAt'>;
 

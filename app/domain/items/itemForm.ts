@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import type { Item } from '@app/api/generated';
 
+import { fromThousandths, toThousandths } from '../decimals';
+import { formatUnambiguousDecimal, isAmbiguousDecimal, parseDecimal } from '../decimalText';
+import { formatInteger } from '../format';
+import type { NewItem } from '../replica/mutations';
+import type { StoreData } from '../replica/storeData';
 import { adjustmentFieldsSchema, MISSING_REASON_MESSAGE } from './adjustments';
-import { fromThousandths, toThousandths } from './decimals';
-import { formatUnambiguousDecimal, isAmbiguousDecimal, parseDecimal } from './decimalText';
-import { formatInteger } from './format';
 import { findDuplicates, findRuleViolations } from './itemRules';
-import type { NewItem } from './mutations';
-import type { StoreData } from './storeData';
 import { isReusableTag } from './tagReuse';
 import { MAX_TAG_LENGTH, normalizeTag } from './tags';
 

@@ -1,8 +1,8 @@
 /** How entries add up on a line. `test-vectors/counting.json` keeps this equal to the server's. */
 import type { Audit, AuditLine, AuditLineWithResult, LineEntry } from '@app/api/generated';
 
-import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from './buckets';
-import { MAX_QUANTITY } from './quantity';
+import { MAX_QUANTITY } from '../items/quantity';
+import { type Bucket, type Buckets, listBucketRecords, memoizeByBucket } from '../replica/buckets';
 
 export type LineResult = AuditLineWithResult['result'];
 export type AuditCounts = Pick<

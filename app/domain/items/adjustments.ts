@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { Item } from '@app/api/generated';
 
-import { formatInteger } from './format';
-import { createItemUpdate, type MutationDraft } from './mutations';
+import { formatInteger } from '../format';
+import { createItemUpdate, type MutationDraft } from '../replica/mutations';
 import { type ItemStatus, MAX_QUANTITY } from './quantity';
 
 const MAX_REASON_LENGTH = 200;

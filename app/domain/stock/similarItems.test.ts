@@ -1,6 +1,6 @@
 import { buildItem } from '@dev/testing/factories';
 
-import { createBuckets } from './buckets';
+import { createBuckets } from '../replica/buckets';
 import { findSimilarItems } from './similarItems';
 
 const RING = { category: 'Ring', stoneDetails: 'Oval sapphire', grossWeightG: 4, price: 1000 };

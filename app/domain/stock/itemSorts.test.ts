@@ -1,6 +1,6 @@
 import { buildItem } from '@dev/testing/factories';
 
-import { createBuckets } from './buckets';
+import { createBuckets } from '../replica/buckets';
 import { sortItems } from './itemSorts';
 
 const ITEMS = createBuckets([

@@ -1,9 +1,9 @@
 import type { Item } from '@app/api/generated';
 
-import { computeStockChange, createUnexpectedLine } from './auditLines';
-import { addEntry, undoEntry } from './counting';
+import { computeStockChange, createUnexpectedLine } from '../audits/auditLines';
+import { addEntry, undoEntry } from '../audits/counting';
+import { computeAdjustedStock } from '../items/quantity';
 import type { AuditEntryMutation, Mutation } from './mutations';
-import { computeAdjustedStock } from './quantity';
 import { type StoreData, StoreDataWriter } from './storeData';
 
 export interface Author {

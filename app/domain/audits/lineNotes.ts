@@ -1,9 +1,9 @@
 /** What an audit line says beside its count, in the session, the report and the PDF. */
 import type { AuditLine, LineEntry } from '@app/api/generated';
 
+import { formatInteger } from '../format';
+import type { StoreData } from '../replica/storeData';
 import { hasLateEntry } from './counting';
-import { formatInteger } from './format';
-import type { StoreData } from './storeData';
 
 type LocationsById = StoreData['locations'];
 

@@ -1,8 +1,8 @@
 /** What else to show a customer who is looking at an item. */
 import type { Item } from '@app/api/generated';
 
-import { type Buckets, listBucketRecords } from './buckets';
-import { memoizeByText, normalizeWords, singularizeWord } from './search/words';
+import { type Buckets, listBucketRecords } from '../replica/buckets';
+import { memoizeByText, normalizeWords, singularizeWord } from '../search/words';
 
 const MAX_SIMILAR_COUNT = 4;
 
