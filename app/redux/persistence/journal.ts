@@ -138,7 +138,12 @@ function hasSameMembers(first: unknown, second: unknown): boolean {
 
 /** Plans the write of `parts`. `storedParts` is what a read would give, with `journal` replayed. */
 export function planWrite(storedParts: Parts, journal: Journal, parts: Parts): WritePlan {
-  const replacedNames = [...parts.keys()].filter(name => storedParts.get(name) !== parts.get(name));
+  const replacedNames: string[] = [];
+  parts.forEach((value, name) => {
+    if (value !== storedParts.get(name)) {
+      replacedNames.push(name);
+    }
+  });
   const removedNames = [...storedParts.keys()].filter(name => !parts.has(name));
   const bucketNames = replacedNames.filter(isBucketPart);
   const otherNames = replacedNames.filter(

@@ -1,4 +1,6 @@
 /** The stored layout of the replica: small parts, so that a change rewrites few of them. */
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
   type Bucket,
   type Buckets,
@@ -48,16 +50,24 @@ function readList<T>(parts: Parts, name: string): T[] {
   return values;
 }
 
+// Cached, because each scan splits the replica into several hundred parts.
+const listBucketNames = weakMapMemoize((name: string) =>
+  EMPTY_BUCKETS.map((_, index) => `${name}/${index}`),
+);
+
 function addBuckets(parts: Parts, name: string, buckets: Buckets<unknown>): void {
+  const bucketNames = listBucketNames(name);
   buckets.forEach((bucket, index) => {
     if (bucket !== EMPTY_BUCKET) {
-      parts.set(`${name}/${index}`, bucket);
+      parts.set(bucketNames[index]!, bucket);
     }
   });
 }
 
 function readBuckets<T>(parts: Parts, name: string): Buckets<T> {
-  return EMPTY_BUCKETS.map((empty, index) => (parts.get(`${name}/${index}`) ?? empty) as Bucket<T>);
+  return listBucketNames(name).map(
+    bucketName => (parts.get(bucketName) ?? EMPTY_BUCKET) as Bucket<T>,
+  );
 }
 
 export function splitReplica(replica: PersistedReplica): Parts {
