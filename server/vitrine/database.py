@@ -23,6 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, sessionmaker
 
 LOCK_TIMEOUT_MS = 5000
+MAX_CONNECTION_COUNT = 15
 
 
 class Base(DeclarativeBase):
@@ -52,6 +53,9 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},
+        # Overflow connections close after each use, so concurrent phones would keep reconnecting.
+        pool_size=MAX_CONNECTION_COUNT,
+        max_overflow=0,
         pool_pre_ping=True,
         json_serializer=partial(to_json, by_alias=True),
         json_deserializer=from_json,

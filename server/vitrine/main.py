@@ -43,7 +43,7 @@ def _configure_garbage_collector() -> None:
     # Otherwise a full collection pauses a request to traverse every imported module.
     gc.freeze()
     # At the default of 700 allocations, collections take a tenth of a bulk request's time.
-    gc.set_threshold(50_000)
+    gc.set_threshold(10_000)
 
 
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
