@@ -1,7 +1,12 @@
+from unittest.mock import AsyncMock, Mock
+
 import pytest
 from fastapi import WebSocketDisconnect
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 POLICY_VIOLATION = 1008
+TRY_AGAIN_LATER = 1013
 
 
 @pytest.fixture
@@ -50,3 +55,27 @@ def test_removing_a_member_closes_their_socket(websocket, owner, staff):
     with pytest.raises(WebSocketDisconnect) as disconnect:
         list(receive_revisions(websocket))
     assert disconnect.value.code == POLICY_VIOLATION
+
+
+def test_refusing_a_disconnected_client_raises_nothing(client, owner):
+    path = f"{owner.store_path}/notifications"
+    scope = {"type": "websocket", "path": path, "headers": [], "query_string": b""}
+    receive = AsyncMock(
+        side_effect=[{"type": "websocket.connect"}, {"type": "websocket.receive", "text": "{}"}]
+    )
+    # An ASGI server raises OSError from `send` once the connection is closed.
+    send = AsyncMock(side_effect=[None, OSError])
+
+    client.portal.call(client.app, scope, receive, send)
+
+    assert send.call_args.args[0]["code"] == POLICY_VIOLATION
+
+
+@pytest.mark.parametrize("error", [OperationalError(None, None, OSError()), PoolTimeoutError()])
+def test_unavailable_database_closes_the_socket(client, owner, monkeypatch, error):
+    monkeypatch.setattr(client.app.state, "session_factory", Mock(side_effect=error))
+
+    with client.websocket_connect(f"{owner.store_path}/notifications") as websocket:
+        websocket.send_json({"token": owner.token})
+
+        assert websocket.receive()["code"] == TRY_AGAIN_LATER

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Response, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from vitrine.auth.tokens import authenticate_token
 from vitrine.config import AppSettings
@@ -46,6 +47,12 @@ async def _wait_for_disconnect(websocket: WebSocket) -> None:
     raise WebSocketDisconnect
 
 
+async def _close_socket(websocket: WebSocket, code: int) -> None:
+    # `close` raises if the client has already disconnected.
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
+
+
 @router.websocket("/notifications")
 async def stream_revisions(
     websocket: WebSocket, store_id: UUID, session_factory: SessionFactory, settings: AppSettings
@@ -82,6 +89,6 @@ async def stream_revisions(
         pass
     # Starlette's `receive_text` raises KeyError for a binary message.
     except* (DomainError, KeyError, TimeoutError, ValidationError):
-        await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* OperationalError:
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await _close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+    except* (OperationalError, PoolTimeoutError):
+        await _close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
