@@ -7,7 +7,7 @@ from functools import lru_cache
 
 from vitrine.items.schemas import ItemStatus, parse_optional_tag
 from vitrine.items.tags import INVISIBLE_CHARACTERS
-from vitrine.spreadsheets.cells import Cell, format_cell
+from vitrine.spreadsheets.cells import Cell, TwoDecimalNumber, format_cell
 from vitrine.spreadsheets.fields import (
     IDENTIFIER_FIELDS,
     TAG_FIELDS,
@@ -76,7 +76,7 @@ class CellParser:
         """`weight_units` has the unit in the header of each weight column."""
         self._decimal_separator = decimal_separator
         self._weight_units = weight_units
-        self._parse_cached = lru_cache(CACHE_SIZE)(self._parse_cell)
+        self._parse_cached = lru_cache(CACHE_SIZE, typed=True)(self._parse_cell)
 
     def parse_cells(self, cells: Mapping[ImportField, Cell], notices: set[str]) -> FieldValues:
         """Return a value per cell, None for an empty one. Karat stays text."""
@@ -107,6 +107,8 @@ class CellParser:
             return parse_quantity(cell, self._decimal_separator)
         if field == "status":
             return _parse_status(text)
+        if field == "size" and isinstance(cell, TwoDecimalNumber):
+            return f"{cell:.2f}"
         if field in MULTILINE_FIELDS:
             return text.replace("\r\n", "\n")
         return (clean_code(text) if field in CODE_FIELDS else " ".join(text.split())) or None

@@ -23,6 +23,10 @@ PADDING = f"{WHITESPACE}\0"
 Cell = str | float
 
 
+class TwoDecimalNumber(float):
+    """A number that its cell shows with two decimals. As a bangle size, 2.10 is not 2.1."""
+
+
 class Row(NamedTuple):
     # 1-based, as a spreadsheet program shows it.
     number: int

@@ -7,12 +7,12 @@ from string import digits
 from zipfile import ZipFile
 
 from lxml.etree import Element, iterparse, strip_elements
-from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
+from openpyxl.styles.numbers import BUILTIN_FORMATS, FORMAT_NUMBER_00, is_date_format
 from openpyxl.utils import column_index_from_string
 from openpyxl.utils.datetime import from_excel
 from openpyxl.xml.constants import ARC_STYLE, MAX_ROW
 
-from vitrine.spreadsheets.cells import Cell, format_cell
+from vitrine.spreadsheets.cells import Cell, TwoDecimalNumber, format_cell
 
 MAX_DATE_SERIAL = 2_958_465
 ZERO_PADDED_FORMAT = re.compile("0{2,128}")
@@ -41,7 +41,7 @@ def _read_text(element: Element, tag: str) -> str:
 
 
 def _read_text_formats(archive: ZipFile) -> dict[str, str]:
-    """Return, by style index, the number formats that show a date or add leading zeros."""
+    """Return, by style index, the number formats that show a date or add zeros."""
     if ARC_STYLE not in archive.namelist():
         return {}
     styles = next(_iterate_elements(archive, ARC_STYLE, "{*}styleSheet"))
@@ -53,11 +53,13 @@ def _read_text_formats(archive: ZipFile) -> dict[str, str]:
     return {
         str(index): code
         for index, code in enumerate(formats)
-        if ZERO_PADDED_FORMAT.fullmatch(code) or is_date_format(code)
+        if code == FORMAT_NUMBER_00 or ZERO_PADDED_FORMAT.fullmatch(code) or is_date_format(code)
     }
 
 
 def _format_number(number: float, text_format: str) -> Cell:
+    if text_format == FORMAT_NUMBER_00:
+        return TwoDecimalNumber(number) if number % 1 else number
     if ZERO_PADDED_FORMAT.fullmatch(text_format):
         return format_cell(number).zfill(len(text_format)) if number % 1 == 0 else number
     return f"{from_excel(number):%Y-%m-%d}" if 1 <= number <= MAX_DATE_SERIAL else number
