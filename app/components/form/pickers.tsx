@@ -1,6 +1,6 @@
 /** The platform's own picker around `children`, which draw the closed field. */
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
 
 import { FONTS } from '@app/theme/typography';
@@ -100,5 +100,11 @@ export function DialogPicker({ label, options, value, onChange, action, children
 }
 
 const styles = StyleSheet.create({
-  transparentOverlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  transparentOverlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose alpha is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });
