@@ -136,6 +136,32 @@ it.each([
   ]);
 });
 
+it('never sends a removal that cannot be stored', async () => {
+  const { photos } = phone.workspace;
+  store.owner.items.changePhoto(item.id, true);
+  phone.device.storage.isWritable = false;
+
+  await Promise.allSettled([photos.queuePhoto(item.id, null), photos.sendQueuedPhotos()]);
+
+  expect(store.owner.items.getItem(item.id).photoUrl).not.toBeNull();
+});
+
+it('does not send a removal that leaves the queue during an earlier upload', async () => {
+  const { photos } = phone.workspace;
+  const otherItem = store.createItem();
+  store.owner.items.changePhoto(item.id, true);
+  await phone.syncOnline();
+  await photos.queuePhoto(otherItem.id, PICKED_URI);
+  await photos.queuePhoto(item.id, null);
+
+  await Promise.all([
+    photos.sendQueuedPhotos(),
+    photos.removeQueuedPhoto(phone.replica.photoQueue[1]),
+  ]);
+
+  expect(store.owner.items.getItem(item.id).photoUrl).not.toBeNull();
+});
+
 it('downloads a photo once', async () => {
   const downloadFile = jest.spyOn(phone.device.files, 'downloadFile');
   const getUri = () => phone.workspace.photos.getPhotoUri('/photo?version=1', 'full');

@@ -27,6 +27,7 @@ export class PhotoSync {
   private readonly downloadDirectory: FilePath;
   private readonly downloads = new Map<FilePath, Promise<string>>();
   private readonly refusalDetector = new RefusalDetector();
+  private readonly unstoredIds = new Set<string>();
   private areDownloadsErased = false;
 
   constructor(
@@ -47,6 +48,7 @@ export class PhotoSync {
     const replacedPhoto = store
       .getState()
       .replica.photoQueue.find(photo => photo.itemId === itemId);
+    this.unstoredIds.add(id);
     store.dispatch(
       photoQueued({ id, itemId, path: sourceUri ? path : null, rejectionMessage: null }),
     );
@@ -57,6 +59,8 @@ export class PhotoSync {
     } catch (error) {
       await device.files.deletePath(path);
       throw error;
+    } finally {
+      this.unstoredIds.delete(id);
     }
     if (replacedPhoto?.path) {
       await device.files.deletePath(replacedPhoto.path);
@@ -111,7 +115,7 @@ export class PhotoSync {
     }
     for (const photo of store.getState().replica.photoQueue) {
       const { serverState } = store.getState().replica;
-      if (!serverState || photo.rejectionMessage || this.isItemUnsent(photo.itemId)) {
+      if (!serverState || !this.isReadyToSend(photo)) {
         continue;
       }
       if (getRecord(serverState.items, photo.itemId)) {
@@ -126,6 +130,17 @@ export class PhotoSync {
     if (this.areDownloadsErased) {
       await this.context.device.files.deletePath(path);
     }
+  }
+
+  /** `photo` may have been replaced or withdrawn while an earlier one was uploading. */
+  private isReadyToSend(photo: QueuedPhoto): boolean {
+    const { photoQueue } = this.context.store.getState().replica;
+    return (
+      photoQueue.some(({ id }) => id === photo.id) &&
+      !this.unstoredIds.has(photo.id) &&
+      !photo.rejectionMessage &&
+      !this.isItemUnsent(photo.itemId)
+    );
   }
 
   private isItemUnsent(itemId: string): boolean {
