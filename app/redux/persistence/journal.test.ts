@@ -89,6 +89,27 @@ it('erases the journal with the cache', async () => {
   expect(listJournalKeys()).toEqual([]);
 });
 
+it('reads the old or the new items after a kill at any call of a staged write', async () => {
+  await pullItems(ONE_ITEM_PER_BUCKET, 2);
+  const oldQuantities = listQuantities();
+  const newItems = Array.from({ length: 150 }, (_, index) =>
+    buildItem({ id: `new-${index.toString(16).padStart(2, '0')}` }),
+  );
+  const snapshots = [];
+  const setMany = storage.setMany.bind(storage);
+  storage.setMany = entries => setMany(entries).then(() => snapshots.push(new Map(storage.values)));
+
+  await pullItems([...ONE_ITEM_PER_BUCKET, ...newItems], 3);
+
+  const newQuantities = listQuantities();
+  const storedQuantities = [];
+  for (const snapshot of snapshots) {
+    persistentStore = await openReplica(new MemoryStorage(snapshot));
+    storedQuantities.push(listQuantities());
+  }
+  expect(storedQuantities).toEqual([oldQuantities, oldQuantities, newQuantities]);
+});
+
 it('reads back the items after any pulls, failed writes, downloads and restarts', async () => {
   async function expectSameItemsAfterRestart() {
     const expectedQuantities = listQuantities();
