@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 
 import type { Item } from '@app/api/generated';
 
+import { fromThousandths } from './decimals';
 import type { ItemStatus } from './items/quantity';
 
 export const STATUS_LABELS: Record<ItemStatus, string> = {
@@ -31,9 +32,18 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** `9 of 12` */
+export function formatFraction(count: number, total: number): string {
+  return `${formatInteger(count)} of ${formatInteger(total)}`;
+}
+
 /** `9,412.650 g`, with a no-break space so that the unit stays on the number's line. */
 export function formatWeight(grams: number): string {
   return `${formatDecimal(grams, 3)}\u00a0g`;
+}
+
+export function formatMilligrams(weightMg: number): string {
+  return formatWeight(fromThousandths(weightMg));
 }
 
 /** `1,250 EUR`, `19.90 EUR`, `12.125 KWD`. A note that is a symbol goes first: `£1,250`. */

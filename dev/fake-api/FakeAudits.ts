@@ -2,6 +2,7 @@ import { v4 as uuidv4 } from 'uuid';
 
 import type * as api from '@app/api/generated';
 import { createUnexpectedLine, resolveLineId } from '@app/domain/audits/auditLines';
+import { isLocationInScope } from '@app/domain/audits/auditScope';
 import { countLines, getLineResult, isLineListed } from '@app/domain/audits/counting';
 import { normalizeTag } from '@app/domain/items/tags';
 import type { Author } from '@app/domain/replica/applyMutations';
@@ -53,8 +54,7 @@ export class FakeAudits {
     };
     const lines = new BucketWriter<api.AuditLine>(EMPTY_BUCKETS);
     for (const item of listRecords(this.store.data.items)) {
-      const isInScope = scopeLocationIds.length === 0 || scopeLocationIds.includes(item.locationId);
-      if (isInScope && item.status === 'in_stock') {
+      if (isLocationInScope(audit, item.locationId) && item.status === 'in_stock') {
         const line = createUnexpectedLine(audit, item.id, item, locations[item.locationId]!.name);
         lines.setRecord({
           ...line,

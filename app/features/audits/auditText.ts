@@ -4,15 +4,7 @@ import dayjs from 'dayjs';
 import type { Audit } from '@app/api/generated';
 import type { WeightTotals } from '@app/domain/audits/auditWeights';
 import type { AuditCounts, LineResult } from '@app/domain/audits/counting';
-import { fromThousandths } from '@app/domain/decimals';
-import {
-  formatCount,
-  formatDateTime,
-  formatInteger,
-  formatRecentDateTime,
-  formatTime,
-  formatWeight,
-} from '@app/domain/format';
+import { formatCount, formatDateTime, formatRecentDateTime, formatTime } from '@app/domain/format';
 import type { StoreData } from '@app/domain/replica/storeData';
 
 export const RESULT_LABELS: Record<LineResult, string> = {
@@ -22,15 +14,6 @@ export const RESULT_LABELS: Record<LineResult, string> = {
   missing: 'Missing',
   unexpected: 'Unexpected',
 };
-
-/** `9 of 12` */
-export function formatFraction(count: number, total: number): string {
-  return `${formatInteger(count)} of ${formatInteger(total)}`;
-}
-
-export function formatMilligrams(milligrams: number): string {
-  return formatWeight(fromThousandths(milligrams));
-}
 
 /** `Started today 08:30`, `31 Dec 2026, 17:05 – 18:20` */
 export function formatAuditPeriod({ startedAt, closedAt }: Audit): string {

@@ -6,7 +6,7 @@ import {
   getOverQuantity,
   listStockChangeNotes,
 } from '@app/domain/audits/lineNotes';
-import { formatInteger, joinDetails } from '@app/domain/format';
+import { formatFraction, formatInteger, joinDetails } from '@app/domain/format';
 import type { ItemStatus } from '@app/domain/items/quantity';
 import type { ScanResult } from '@app/domain/scanning/scanResults';
 
@@ -23,8 +23,9 @@ interface ScanDescription extends Omit<ScanStatus, 'status'> {
 }
 
 function formatLineCount({ isExpected, countedQty, expectedQty }: AuditLine): string {
-  const count = formatInteger(countedQty);
-  return isExpected ? `${count} of ${formatInteger(expectedQty)}` : `${count} counted`;
+  return isExpected
+    ? formatFraction(countedQty, expectedQty)
+    : `${formatInteger(countedQty)} counted`;
 }
 
 function getCountedStatus(line: AuditLine): ScanStatus {

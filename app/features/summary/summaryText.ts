@@ -6,8 +6,8 @@ import { fromThousandths } from '@app/domain/decimals';
 import {
   formatCount,
   formatDateTime,
+  formatMilligrams,
   formatPrice,
-  formatWeight,
   joinDetails,
 } from '@app/domain/format';
 import { AMOUNT_FIELDS } from '@app/domain/stock/itemFilters';
@@ -15,10 +15,6 @@ import { getFineGoldMg, type StockSummary, type StockTotals } from '@app/domain/
 import { EMPTY_FIELD_LABELS } from '@app/features/stock/filterValues';
 
 import { listBreakdownEntries } from './breakdown';
-
-export function formatMilligrams(weightMg: number): string {
-  return formatWeight(fromThousandths(weightMg));
-}
 
 /** `5.19 kg`, `412 g`, `3.42 g`: three significant digits, to fit a tile. */
 export function formatCompactWeight(weightMg: number): string {

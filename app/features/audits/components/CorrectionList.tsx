@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Correction, CorrectionSelection, Location } from '@app/api/generated';
 import { ChoiceRow } from '@app/components/ChoiceRow';
+import { GroupedList } from '@app/components/GroupedList';
 import { PromptDialog } from '@app/components/overlays/PromptDialog';
 import { Sheet } from '@app/components/overlays/Sheet';
 import { Text } from '@app/components/Text';
@@ -21,7 +22,6 @@ import {
 import type { ChooseCorrections } from '../hooks/useCorrections';
 import { typedQuantitySchema } from '../manualEntries';
 import { CorrectionRow } from './CorrectionRow';
-import { GroupedList } from './GroupedList';
 
 interface ChoiceEditorProps {
   correction: Correction;

@@ -1,12 +1,11 @@
 import type { Correction, CorrectionSelection } from '@app/api/generated';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
-import { formatCount, joinDetails } from '@app/domain/format';
+import { formatCount, formatFraction, joinDetails } from '@app/domain/format';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationName } from '@app/redux/selectors';
 
-import { formatFraction } from '../auditText';
 import { canChooseLocation, describeCorrection, describeQuantityChange } from '../corrections';
 import { CheckButton } from './CheckButton';
 

@@ -1,8 +1,6 @@
 import type { AuditLine } from '@app/api/generated';
 import { Badge } from '@app/components/Badge';
-import { formatInteger } from '@app/domain/format';
-
-import { formatFraction } from '../auditText';
+import { formatFraction, formatInteger } from '@app/domain/format';
 
 /** False for a single piece, which is either found or not. */
 export function hasCountBadge({ isExpected, expectedQty, countedQty }: AuditLine): boolean {

@@ -6,8 +6,7 @@ import { getLineTitle, listLineNotes } from '@app/domain/audits/lineNotes';
 import { ItemThumbnail } from '@app/features/items/components/ItemThumbnail';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectLocationsById } from '@app/redux/selectors';
-
-const THUMBNAIL_SIZE = 52;
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 
 interface LineRowProps extends Omit<RowProps, 'title' | 'leading' | 'children'> {
   line: AuditLine;
@@ -23,9 +22,9 @@ export function LineRow({ line, ...rowProps }: LineRowProps) {
       titleVariant={line.itemId === null ? 'control' : 'bodyStrong'}
       leading={
         line.itemId === null ? (
-          <IconTile icon="help" tone="info" size={THUMBNAIL_SIZE} />
+          <IconTile icon="help" tone="info" size={ROW_THUMBNAIL_SIZE} />
         ) : (
-          <ItemThumbnail item={line} size={THUMBNAIL_SIZE} />
+          <ItemThumbnail item={line} size={ROW_THUMBNAIL_SIZE} />
         )
       }
       {...rowProps}

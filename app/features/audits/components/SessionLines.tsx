@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AuditLine } from '@app/api/generated';
 import { EmptyState } from '@app/components/EmptyState';
+import { GroupedList } from '@app/components/GroupedList';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { formatInteger } from '@app/domain/format';
 import { type Buckets, getRecord } from '@app/domain/replica/buckets';
@@ -18,7 +19,6 @@ import {
   type SessionTab,
   sortLines,
 } from '../lineLists';
-import { GroupedList } from './GroupedList';
 import { NoMatchState } from './LineSearch';
 import { LineSheet } from './LineSheet';
 import { SessionLineRow } from './SessionLineRow';

@@ -8,12 +8,12 @@ import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
 import { computeAuditWeights, hasWeightOrValue } from '@app/domain/audits/auditWeights';
 import { countLines } from '@app/domain/audits/counting';
-import { formatCount } from '@app/domain/format';
+import { formatCount, formatMilligrams } from '@app/domain/format';
 import type { Buckets } from '@app/domain/replica/buckets';
 import { GROUP_RADIUS, MIN_TOUCH_SIZE, ROW_PADDING, SCREEN_MARGIN } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 
-import { formatMilligrams, getWeightsFootnote } from '../auditText';
+import { getWeightsFootnote } from '../auditText';
 import { AuditProgress } from './AuditProgress';
 import { WeightRows } from './WeightRows';
 

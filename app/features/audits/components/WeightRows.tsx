@@ -4,12 +4,10 @@ import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import type { AuditWeights, WeightTotals } from '@app/domain/audits/auditWeights';
 import { fromThousandths } from '@app/domain/decimals';
-import { formatCount, formatPrice } from '@app/domain/format';
+import { formatCount, formatMilligrams, formatPrice } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
 import type { TextVariant } from '@app/theme/typography';
-
-import { formatMilligrams } from '../auditText';
 
 interface WeightRowsProps {
   weights: AuditWeights;

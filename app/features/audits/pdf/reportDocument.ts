@@ -3,13 +3,12 @@ import dayjs from 'dayjs';
 
 import type { Audit, AuditLine, Store } from '@app/api/generated';
 import type { AuditWeights } from '@app/domain/audits/auditWeights';
-import { joinDetails } from '@app/domain/format';
+import { formatFraction, joinDetails } from '@app/domain/format';
 import type { StoreData } from '@app/domain/replica/storeData';
 import { createFileNameSegment } from '@app/features/documents/fileNames';
 import type { PagedDocument } from '@app/features/documents/sharePagedPdf';
 import { LIGHT_COLORS } from '@app/theme/colors';
 
-import { formatFraction } from '../auditText';
 import { DISCREPANCY_FILTERS, LINE_FILTERS, summarizeLocations } from '../lineLists';
 import {
   type Block,

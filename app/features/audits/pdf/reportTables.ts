@@ -12,12 +12,13 @@ import {
   formatCount,
   formatInteger,
   formatMetal,
+  formatMilligrams,
   formatPrice,
   formatWeight,
   joinDetails,
 } from '@app/domain/format';
 
-import { formatMilligrams, getWeightsFootnote, RESULT_LABELS } from '../auditText';
+import { getWeightsFootnote, RESULT_LABELS } from '../auditText';
 import type { LocationSummary } from '../lineLists';
 import {
   type Block,

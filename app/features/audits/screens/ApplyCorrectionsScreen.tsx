@@ -4,6 +4,7 @@ import { EmptyState, ErrorState, LoadingState } from '@app/components/EmptyState
 import { useToast } from '@app/components/overlays/ToastProvider';
 import { ModalScreen } from '@app/components/screen/Screen';
 import { useDiscardGuard } from '@app/components/screen/useDiscardGuard';
+import { isLocationInScope } from '@app/domain/audits/auditScope';
 import { getErrorMessage } from '@app/domain/errors';
 import { formatCount } from '@app/domain/format';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -29,7 +30,7 @@ export function ApplyCorrectionsScreen({ navigation, route }: ScreenProps<'Apply
   const isOffline = useAppSelector(selectIsOffline);
   const audit = useAppSelector(state => selectAudit(state, auditId));
   const scopeLocations = useAppSelector(selectLocations).filter(
-    ({ id }) => !audit?.scopeLocationIds.length || audit.scopeLocationIds.includes(id),
+    ({ id }) => !audit || isLocationInScope(audit, id),
   );
   const { preview, selections, chooseCorrections, changeCount, unselectedCount, application } =
     useCorrections(auditId);

@@ -2,11 +2,11 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { AuditLine } from '@app/api/generated';
 import { EmptyState } from '@app/components/EmptyState';
+import { GroupedList, type ListGroup } from '@app/components/GroupedList';
 import { Screen } from '@app/components/screen/Screen';
 import { formatInteger, formatMetal } from '@app/domain/format';
 import type { ScreenProps } from '@app/navigation/routes';
 
-import { GroupedList, type ListGroup } from '../components/GroupedList';
 import { LineSearchBar, NoMatchState } from '../components/LineSearch';
 import { LinesLoadingState } from '../components/LinesLoadingState';
 import { ReportLineRow } from '../components/ReportLineRow';

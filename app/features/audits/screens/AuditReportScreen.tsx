@@ -5,10 +5,12 @@ import type { Audit } from '@app/api/generated';
 import { Button } from '@app/components/Button';
 import { EmptyState, LoadingState } from '@app/components/EmptyState';
 import { Group } from '@app/components/Group';
+import { GroupedList } from '@app/components/GroupedList';
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/screen/Screen';
 import { computeAuditWeights, hasWeightOrValue } from '@app/domain/audits/auditWeights';
+import { formatFraction } from '@app/domain/format';
 import { EMPTY_BUCKETS } from '@app/domain/replica/buckets';
 import { usePdfSharing } from '@app/features/documents/usePdfSharing';
 import type { ScreenProps } from '@app/navigation/routes';
@@ -21,9 +23,8 @@ import {
 } from '@app/redux/selectors';
 import { useIsOwner } from '@app/sync/hooks';
 
-import { formatFraction, getWeightsFootnote } from '../auditText';
+import { getWeightsFootnote } from '../auditText';
 import { DiscrepancyGroup } from '../components/DiscrepancyGroup';
-import { GroupedList } from '../components/GroupedList';
 import { LinesLoadingState } from '../components/LinesLoadingState';
 import { ReportSummary } from '../components/ReportSummary';
 import { WeightRows } from '../components/WeightRows';

@@ -4,11 +4,12 @@ import type { Item } from '@app/api/generated';
 import { isGold } from '@app/domain/items/metals';
 import { usePhotoUri } from '@app/sync/usePhotoUri';
 import type { Tone } from '@app/theme/colors';
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 
 import { CategoryIcon } from './CategoryIcon';
 
-export function getMetalTone({ metalType, colour }: Pick<Item, 'metalType' | 'colour'>): Tone {
+function getMetalTone({ metalType, colour }: Pick<Item, 'metalType' | 'colour'>): Tone {
   if (/\b(rose|pink)\b/i.test(`${colour} ${metalType}`)) {
     return 'rose';
   }
@@ -23,7 +24,7 @@ interface ItemThumbnailProps {
 }
 
 /** The item's photo, or its category's icon on its metal's colour. */
-export function ItemThumbnail({ item, size = 52, style }: ItemThumbnailProps) {
+export function ItemThumbnail({ item, size = ROW_THUMBNAIL_SIZE, style }: ItemThumbnailProps) {
   const uri = usePhotoUri(item.id, 'thumbnail');
   const tone = getMetalTone(item);
   const backgroundColor = useColors().soft[tone];

@@ -7,12 +7,11 @@ import { Sheet } from '@app/components/overlays/Sheet';
 import { Row } from '@app/components/Row';
 import { Text } from '@app/components/Text';
 import { useDevice } from '@app/device/DeviceContext';
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 
 import type { PhotoDraft } from './usePhotoDraft';
 
 type PhotoSource = 'camera' | 'gallery';
-
-const PREVIEW_SIZE = 52;
 
 export function PhotoField({ photo: { uri, setUri } }: { photo: PhotoDraft }) {
   const { pickers, system } = useDevice();
@@ -38,7 +37,7 @@ export function PhotoField({ photo: { uri, setUri } }: { photo: PhotoDraft }) {
           uri ? (
             <Image aria-hidden source={{ uri }} resizeMethod="resize" style={styles.preview} />
           ) : (
-            <IconTile icon="camera-plus-outline" size={PREVIEW_SIZE} />
+            <IconTile icon="camera-plus-outline" size={ROW_THUMBNAIL_SIZE} />
           )
         }
         action={
@@ -85,5 +84,5 @@ export function PhotoField({ photo: { uri, setUri } }: { photo: PhotoDraft }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: 10 },
+  preview: { width: ROW_THUMBNAIL_SIZE, height: ROW_THUMBNAIL_SIZE, borderRadius: 10 },
 });

@@ -5,7 +5,7 @@ import type { Item } from '@app/api/generated';
 import { Group } from '@app/components/Group';
 import { IconButton } from '@app/components/IconButton';
 import { Text } from '@app/components/Text';
-import { formatInteger, joinDetails } from '@app/domain/format';
+import { formatFraction, joinDetails } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
 
@@ -57,7 +57,7 @@ export function LabelPreview({ items, settings }: LabelPreviewProps) {
           </Text>
           <Text variant="detail" color="secondaryText" isCentered>
             {joinDetails(
-              hasSeveral && `${formatInteger(index + 1)} of ${formatInteger(items.length)}`,
+              hasSeveral && formatFraction(index + 1, items.length),
               SYMBOLOGY_NAMES[drawing.symbology],
             )}
           </Text>

@@ -5,7 +5,7 @@ import { Group } from '@app/components/Group';
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { countLines } from '@app/domain/audits/counting';
-import { formatInteger } from '@app/domain/format';
+import { formatFraction } from '@app/domain/format';
 import { useFocusedAuditLines } from '@app/features/audits/hooks/useFocusedSelector';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItemCount, selectOpenAudit } from '@app/redux/selectors';
@@ -17,7 +17,7 @@ function OpenAuditRow({ audit }: { audit: Audit }) {
     <Row
       title="Count the open audit"
       titleVariant="bodyMedium"
-      detail={`${formatInteger(foundCount)} of ${formatInteger(expectedCount)} found so far`}
+      detail={`${formatFraction(foundCount, expectedCount)} found so far`}
       leading={<IconTile icon="clipboard-check-outline" />}
       hasChevron
       onPress={() => navigation.navigate('AuditScan', { auditId: audit.id })}

@@ -5,6 +5,7 @@ import type { Audit } from '@app/api/generated';
 import { Chip } from '@app/components/Chip';
 import { TextButton } from '@app/components/TextButton';
 import { useDevice } from '@app/device/DeviceContext';
+import { isLocationInScope } from '@app/domain/audits/auditScope';
 import { countLines } from '@app/domain/audits/counting';
 import { getResultKey, type ScanResult } from '@app/domain/scanning/scanResults';
 import { AuditProgress } from '@app/features/audits/components/AuditProgress';
@@ -26,8 +27,8 @@ function CountingProgress({ auditId }: { auditId: string }) {
 
 function CountingScanner({ audit }: { audit: Audit }) {
   const navigation = useNavigation();
-  const locations = useAppSelector(selectLocations).filter(
-    ({ id }) => audit.scopeLocationIds.length === 0 || audit.scopeLocationIds.includes(id),
+  const locations = useAppSelector(selectLocations).filter(({ id }) =>
+    isLocationInScope(audit, id),
   );
   const [selectedLocationId, setSelectedLocationId] = useState<string | null>(null);
   const [isChoosingLocation, setIsChoosingLocation] = useState(false);

@@ -11,6 +11,7 @@ import { currentPasswordSchema } from '@app/domain/accounts';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectIsOffline } from '@app/redux/selectors';
 import { useSession } from '@app/sync/hooks';
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 
 import { LeaveStoreGroup } from '../components/LeaveStoreGroup';
 
@@ -37,7 +38,7 @@ function AccountContent({ isOffline, storeGroup }: AccountContentProps) {
           title={session.getUser()?.email ?? ''}
           titleVariant="bodyStrong"
           detail={session.serverUrl}
-          leading={<IconTile icon="account-outline" tone="info" size={52} />}
+          leading={<IconTile icon="account-outline" tone="info" size={ROW_THUMBNAIL_SIZE} />}
         />
         <Row
           title="Change password"

@@ -16,6 +16,7 @@ import {
   selectWaitingCount,
 } from '@app/redux/selectors';
 import { useIsOwner, useSession, useWorkspace } from '@app/sync/hooks';
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 
 function StoreGroups() {
   const navigation = useNavigation();
@@ -32,7 +33,7 @@ function StoreGroups() {
           title={store.name}
           titleVariant="bodyStrong"
           detail={joinDetails(user.email, ROLE_LABELS[isOwner ? 'owner' : 'staff'])}
-          leading={<IconTile icon="storefront-outline" size={52} />}
+          leading={<IconTile icon="storefront-outline" size={ROW_THUMBNAIL_SIZE} />}
           hasChevron={isOwner}
           onPress={isOwner ? () => navigation.navigate('StoreDetails') : undefined}
         />

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@app/components/Text';
-import { fromThousandths } from '@app/domain/decimals';
-import { formatCount, formatWeight } from '@app/domain/format';
+import { formatCount, formatMilligrams } from '@app/domain/format';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
 
 import { SortButton } from './SortButton';
@@ -17,7 +16,7 @@ export function StockListHeader({ itemCount, weightMg }: { itemCount: number; we
         </Text>
         {weightMg > 0 && (
           <Text variant="detail" color="secondaryText" isTabular>
-            {formatWeight(fromThousandths(weightMg))} in stock
+            {formatMilligrams(weightMg)} in stock
           </Text>
         )}
       </View>

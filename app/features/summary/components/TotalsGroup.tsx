@@ -1,14 +1,12 @@
 import { Group } from '@app/components/Group';
 import { Row } from '@app/components/Row';
 import { fromThousandths } from '@app/domain/decimals';
-import { formatInteger, formatPrice } from '@app/domain/format';
+import { formatInteger, formatMilligrams, formatPrice } from '@app/domain/format';
 import type { ItemStatus } from '@app/domain/items/quantity';
 import { getFineGoldMg, type StockTotals } from '@app/domain/stock/stockSummary';
 import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
-
-import { formatMilligrams } from '../summaryText';
 
 interface TotalsGroupProps {
   label: string;

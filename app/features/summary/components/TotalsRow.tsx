@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@app/components/ProgressBar';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
-import { joinDetails } from '@app/domain/format';
+import { formatMilligrams, joinDetails } from '@app/domain/format';
 import { useOpenStockList } from '@app/features/stock/useOpenStockList';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrencyNote } from '@app/redux/selectors';
@@ -11,7 +11,7 @@ import { ROW_PADDING } from '@app/theme/metrics';
 import { useColors } from '@app/theme/useColors';
 
 import type { BreakdownEntry, BreakdownMeasure } from '../breakdown';
-import { describeTotals, formatMilligrams } from '../summaryText';
+import { describeTotals } from '../summaryText';
 
 function DetailLine({ texts }: { texts: string[] }) {
   return (

@@ -14,7 +14,7 @@ import type { RootState } from '@app/redux/store';
 import { useWorkspace } from '@app/sync/hooks';
 import { ROW_PADDING } from '@app/theme/metrics';
 
-import type { RefusedChange } from '../syncRows';
+import type { RefusedChange } from '../changeGroups';
 import { ResendDialog } from './ResendDialog';
 
 /** A change to an item or an audit that is gone can only be discarded. */

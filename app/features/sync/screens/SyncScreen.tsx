@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { Button } from '@app/components/Button';
-import { Group, GroupCell, GroupLabel } from '@app/components/Group';
+import { Group } from '@app/components/Group';
+import { GroupedList } from '@app/components/GroupedList';
 import { IconTile } from '@app/components/IconTile';
 import { Row } from '@app/components/Row';
 import { Screen } from '@app/components/screen/Screen';
 import { formatRecentDateTime } from '@app/domain/format';
 import { useAppSelector } from '@app/redux/hooks';
 import { useWorkspace } from '@app/sync/hooks';
+import { ROW_THUMBNAIL_SIZE } from '@app/theme/metrics';
 
+import { type Change, selectChangeGroups } from '../changeGroups';
 import { RefusedChangeRow } from '../components/RefusedChangeRow';
 import { selectSyncSummary } from '../selectors';
-import { selectSyncRows, type SyncRow } from '../syncRows';
 
 function StatusGroup() {
   const { label, icon, tone } = useAppSelector(selectSyncSummary);
@@ -22,36 +22,30 @@ function StatusGroup() {
         title={label}
         titleVariant="bodyStrong"
         detail={lastSyncedAt ? `Last sync: ${formatRecentDateTime(lastSyncedAt)}` : undefined}
-        leading={<IconTile icon={icon} tone={tone} size={52} />}
+        leading={<IconTile icon={icon} tone={tone} size={ROW_THUMBNAIL_SIZE} />}
       />
     </Group>
   );
 }
 
-function renderRow({ item: row }: { item: SyncRow }) {
-  if (row.type === 'label') {
-    return <GroupLabel label={row.key} />;
+function renderChange(change: Change) {
+  if (change.type !== 'waiting') {
+    return <RefusedChangeRow key={change.key} change={change} />;
   }
-  const { icon, title, subject } = row.description;
+  const { icon, title, subject } = change.description;
   return (
-    <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
-      {row.type === 'waiting' ? (
-        <Row
-          title={title}
-          titleVariant="bodyMedium"
-          detail={subject}
-          leading={<IconTile icon={icon} tone="warning" />}
-        />
-      ) : (
-        <RefusedChangeRow key={row.key} change={row} />
-      )}
-    </GroupCell>
+    <Row
+      title={title}
+      titleVariant="bodyMedium"
+      detail={subject}
+      leading={<IconTile icon={icon} tone="warning" />}
+    />
   );
 }
 
 export function SyncScreen() {
   const workspace = useWorkspace();
-  const rows = useAppSelector(selectSyncRows);
+  const groups = useAppSelector(selectChangeGroups);
   return (
     <Screen
       title="Sync"
@@ -59,13 +53,11 @@ export function SyncScreen() {
       isScrollable={false}
       footer={<Button label="Sync now" icon="sync" onPress={() => workspace.syncNow()} />}
     >
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        ListHeaderComponent={StatusGroup}
-        maintainVisibleContentPosition={{ disabled: true }}
+      <GroupedList
+        groups={groups}
+        getRowKey={change => change.key}
+        renderRow={renderChange}
+        header={<StatusGroup />}
       />
     </Screen>
   );

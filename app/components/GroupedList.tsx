@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'r
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
-import { GroupCell, GroupLabel } from '@app/components/Group';
 import { SCREEN_MARGIN } from '@app/theme/metrics';
+
+import { GroupCell, GroupLabel } from './Group';
 
 export interface ListGroup<Row> {
   key: string;

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { ListGroup } from '@app/components/GroupedList';
 import type { RejectedMutation } from '@app/domain/replica/mutations';
 import type { QueuedPhoto } from '@app/redux/photoQueueSlice';
 import { selectStoreData } from '@app/redux/selectors';
@@ -16,26 +17,14 @@ export type RefusedChange = { description: ChangeDescription; message: string } 
   | { type: 'refusedMutations'; rejections: [RejectedMutation, ...RejectedMutation[]] }
   | { type: 'refusedPhoto'; photo: QueuedPhoto }
 );
-type Change = { key: string } & (
+export type Change = { key: string } & (
   RefusedChange | { type: 'waiting'; description: ChangeDescription }
 );
 
-export type SyncRow =
-  { type: 'label'; key: string } | (Change & { isFirst: boolean; isLast: boolean });
-
-function createSection(label: string, changes: Change[]): SyncRow[] {
-  const rows = changes.map((change, index) => ({
-    ...change,
-    isFirst: index === 0,
-    isLast: index === changes.length - 1,
-  }));
-  return rows.length > 0 ? [{ type: 'label', key: label }, ...rows] : [];
-}
-
 /** The refused changes and then the waiting ones, each under its label. */
-export const selectSyncRows = createSelector(
+export const selectChangeGroups = createSelector(
   [selectStoreData, (state: RootState) => state.replica],
-  (data, { mutationQueue, rejectedMutations, photoQueue }): SyncRow[] => {
+  (data, { mutationQueue, rejectedMutations, photoQueue }): ListGroup<Change>[] => {
     const refused = groupByAudit(rejectedMutations, ({ mutation }) => mutation).map(
       (rejections): Change => {
         const { mutation, message } = rejections[0];
@@ -56,6 +45,9 @@ export const selectSyncRows = createSelector(
         waiting.push({ ...change, type: 'waiting' });
       }
     }
-    return [...createSection('Refused', refused), ...createSection('Waiting', waiting)];
+    return [
+      { key: 'refused', label: 'Refused', rows: refused },
+      { key: 'waiting', label: 'Waiting', rows: waiting },
+    ].filter(group => group.rows.length > 0);
   },
 );
