@@ -28,7 +28,7 @@ function runReactNative(command: string, options: Record<string, string> = {}): 
 }
 
 /** Returns the paths of the bundled modules, relative to the project and with forward slashes. */
-function buildBundle(platform: Platform): string[] {
+function compileBundle(platform: Platform): string[] {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
@@ -92,7 +92,7 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const autolinkingConfig: AutolinkingConfig = JSON.parse(runReactNative('config'));
 runReactNative('codegen', { platform: 'all', outputPath: `${OUTPUT_DIRECTORY}/codegen` });
 const errors = PLATFORMS.flatMap(platform =>
-  findErrors(platform, buildBundle(platform), autolinkingConfig),
+  findErrors(platform, compileBundle(platform), autolinkingConfig),
 );
 
 if (errors.length > 0) {

@@ -1,7 +1,9 @@
 """Seeds a store with stock, two logins, some history and two past audits."""
 
 import gc
+import json
 from datetime import datetime, timedelta
+from pathlib import Path
 from random import Random
 from uuid import UUID
 
@@ -32,17 +34,15 @@ from vitrine.stores.schemas import StoreCreate, StoreJoin
 from vitrine.stores.service import create_store, join_store
 from vitrine.sync.notifications import announce_revision
 
-OWNER_EMAIL = "owner@example.com"
-STAFF_EMAIL = "staff@example.com"
-PASSWORD = "vitrine-sample"
+LOGINS = json.loads((Path(__file__).parents[1] / "logins.json").read_text(encoding="utf-8"))
 LOCATION_NAMES = ["Showcase A", "Showcase B", "Window", "Drawer 2", "Workshop", "Safe"]
 SEED = 1
 
 
 def _create_members(session: Session, settings: Settings) -> tuple[StoreContext, StoreContext]:
     owner, staff = (
-        sign_up(session, settings, SignUpRequest(email=email, password=PASSWORD)).user
-        for email in (OWNER_EMAIL, STAFF_EMAIL)
+        sign_up(session, settings, SignUpRequest(email=email, password=LOGINS["password"])).user
+        for email in (LOGINS["ownerEmail"], LOGINS["staffEmail"])
     )
     request = StoreCreate(name="Sample Jewellers", currency_note="EUR")
     store = session.get_one(StoreRow, create_store(session, owner.id, request).id)
@@ -137,7 +137,7 @@ def seed_sample_store(
 ) -> None:
     """Seed the store, unless its owner already has an account."""
     with session_factory.begin() as session:
-        if session.scalar(select(UserRow).filter_by(email=OWNER_EMAIL)) is None:
+        if session.scalar(select(UserRow).filter_by(email=LOGINS["ownerEmail"])) is None:
             owner, staff = _create_members(session, settings)
             _seed_history(owner, staff, item_count)
             announce_revision(session, owner.store.id)

@@ -20,7 +20,6 @@ export class FakeDevice implements types.Device {
   readonly pdfRequests: types.PdfRequest[] = [];
   readonly sharedFiles: types.LocalFile[] = [];
   readonly sharedTexts: string[] = [];
-  openedSettingsCount = 0;
 
   private isConnected = true;
   private readonly connectivityListeners = new Set<(isConnected: boolean) => void>();
@@ -75,9 +74,7 @@ export class FakeDevice implements types.Device {
     shareText: async text => void this.sharedTexts.push(text),
   };
 
-  readonly system: types.System = {
-    openSettings: async () => void (this.openedSettingsCount += 1),
-  };
+  readonly system: types.System = { openSettings: async () => undefined };
 
   readonly tokenStorage: types.TokenStorage = {
     readToken: async () => this.token,

@@ -1,4 +1,4 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { configure, render, screen, userEvent, within } from '@testing-library/react-native';
 
 import type { Member } from '@app/api/generated';
 import { App } from '@app/App';
@@ -38,4 +38,14 @@ export async function renderApp(
 /** Waits for a button, and presses it. */
 export async function pressButton(user: User, name: string | RegExp): Promise<void> {
   await user.press(await screen.findByRole('button', { name }));
+}
+
+/** Waits for the dialog with `dialogTitle`, and presses one of its buttons. */
+export async function pressDialogButton(
+  user: User,
+  dialogTitle: string,
+  name: string,
+): Promise<void> {
+  const dialog = await screen.findByLabelText(dialogTitle);
+  await user.press(within(dialog).getByRole('button', { name }));
 }

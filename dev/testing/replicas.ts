@@ -8,7 +8,7 @@ import { openPersistentStore, type PersistentStore } from '@app/redux/store';
 import { STORE_ID, USER_ID } from './factories';
 
 export const SERVER_TIME = '2027-01-09T10:00:00.000Z';
-export const AUTHOR = { id: USER_ID, email: 'owner@example.com' };
+const AUTHOR = { id: USER_ID, email: 'owner@example.com' };
 
 export function openReplica(storage: KeyValueStorage): Promise<PersistentStore> {
   return openPersistentStore(storage, 'replica', AUTHOR);

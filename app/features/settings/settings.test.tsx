@@ -1,6 +1,6 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressDialogButton, renderApp } from '@dev/testing/renderApp';
 import { createTestStore } from '@dev/testing/TestStore';
 
 let store;
@@ -13,11 +13,6 @@ async function openSettingsRow(name, role = 'owner') {
   const app = await renderApp(store, { role, initialTab: 'Settings' });
   await pressButton(app.user, name);
   return app;
-}
-
-async function pressDialogButton(user, dialogTitle, name) {
-  const dialog = await screen.findByLabelText(dialogTitle);
-  await user.press(within(dialog).getByRole('button', { name }));
 }
 
 it('offers staff no setting that only owners may use', async () => {

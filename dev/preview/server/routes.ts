@@ -6,9 +6,9 @@ import { json } from 'node:stream/consumers';
 
 import type { PdfRequest } from '@app/device/types';
 
+import { PROJECT_ROOT } from '../../scripts/python';
 import { printPdf } from './printPdf';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 const ICON_FONT_DIRECTORY = 'node_modules/@react-native-vector-icons/material-design-icons/fonts';
 
 async function createResponse(request: IncomingMessage): Promise<[string, Buffer]> {

@@ -1,7 +1,7 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '@dev/fake-api/errors';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressDialogButton, renderApp } from '@dev/testing/renderApp';
 import { createTestStore } from '@dev/testing/TestStore';
 
 async function createStockedStore() {
@@ -36,10 +36,6 @@ async function openSession({ role, tags } = {}) {
   const store = await createStockedStore();
   const audit = startAudit(store, { tags });
   return { store, audit, ...(await openAudit(store, role)) };
-}
-
-async function pressDialogButton(user, title, name) {
-  await user.press(within(await screen.findByLabelText(title)).getByRole('button', { name }));
 }
 
 const findTab = name => screen.findByRole('tab', { name });
