@@ -10,8 +10,8 @@ import {
   pressDialogButton,
   signIn,
 } from './support/actions';
-import { ApiUser } from './support/ApiUser';
 import { expect, test } from './support/fixtures';
+import { signUp } from './support/flows';
 
 function readMailedCode(email: string) {
   const log = readFileSync(process.env.API_LOG_PATH!, { encoding: 'utf8', flag: 'a+' });
@@ -40,13 +40,8 @@ test('resets a password with the mailed code', async ({ page, owner }) => {
 
 test('joins a store with its invite code', async ({ page, owner }) => {
   await owner.createItem({ name: 'Heart locket' });
-  const { inviteCode } = await owner.sendRequest('GET', owner.storePath);
-  const newUser = new ApiUser(owner.apiUrl);
-  await openApp(page);
-  await pressButton(page, 'Create an account');
-  await getField(page, 'E-mail').fill(newUser.email);
-  await getField(page, 'Password').fill(newUser.password);
-  await pressButton(page, 'Create account');
+  const inviteCode = await owner.fetchInviteCode();
+  await signUp(page);
 
   await openTab(page, 'Join a store');
   await getField(page, 'Invite code').fill(inviteCode.toLowerCase());

@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, openTab, pressButton, signIn } from './support/actions';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/actions';
 import type { ApiUser } from './support/ApiUser';
 import { expect, test } from './support/fixtures';
 
 function fetchItem(owner: ApiUser, item: { id: string }) {
-  return owner.sendRequest('GET', `${owner.storePath}/items/${item.id}`);
-}
-
-function sellPieces(owner: ApiUser, item: { id: string }, count: number) {
-  const path = `${owner.storePath}/items/${item.id}/adjustments`;
-  return owner.sendRequest('POST', path, { delta: -count, reason: 'Sold' });
+  return owner.sendRequest('GET', owner.getItemPath(item.id));
 }
 
 async function closeAndOpenCorrections(page: Page, owner: ApiUser, audit: { id: string }) {
@@ -39,7 +42,7 @@ test('the defaults correct missing and short items, and nothing else', async ({ 
   const overLot = await owner.createItem({ barcodeId: 'OVER', quantity: 2 });
   const audit = await owner.startAudit();
   await owner.scanTags(audit.id, ['SHORT', 'SHORT', 'OVER', 'OVER', 'OVER']);
-  await sellPieces(owner, soldItem, 1);
+  await owner.sellPieces(soldItem.id, 1);
   await closeAndOpenCorrections(page, owner, audit);
   await expect(getText(page, /Sold since the audit started/)).toBeVisible();
   await expect(getText(page, '1 optional correction is not ticked.')).toBeVisible();
@@ -66,14 +69,12 @@ test('ticked pieces move to where they were found, or to a chosen location', asy
     locationId: workshop.id,
   });
   const audit = await owner.startAudit({ scopeLocationIds: [owner.locationId, safe.id] });
-  await owner.sendRequest('POST', `/audits/${audit.id}/scan`, {
-    scans: [{ tag: 'B1', locationId: safe.id }, { tag: 'B2' }],
-  });
+  await owner.recordEntries(audit.id, [{ tag: 'B1', locationId: safe.id }, { tag: 'B2' }]);
   await closeAndOpenCorrections(page, owner, audit);
 
   await page.getByRole('checkbox', { name: 'Move RG-1' }).click();
   await pressButton(page, /^Eternity band/);
-  await page.getByRole('radio', { name: 'Safe' }).click();
+  await chooseOption(page, 'Safe');
   await applyAndWait(page, 'Apply 2 corrections');
 
   expect(await fetchItem(owner, misplacedItem)).toMatchObject({ locationId: safe.id });
@@ -87,7 +88,7 @@ test.describe('a lot of 10 with 8 counted and 3 sold', () => {
     lot = await owner.createItem({ barcodeId: 'LOT', quantity: 10 });
     const audit = await owner.startAudit();
     await owner.scanTags(audit.id, Array(8).fill('LOT'));
-    await sellPieces(owner, lot, 3);
+    await owner.sellPieces(lot.id, 3);
     await closeAndOpenCorrections(page, owner, audit);
     await expect(getText(page, /Counted 8 of 10\s−3 Sold/)).toBeVisible();
   });
@@ -103,7 +104,7 @@ test.describe('a lot of 10 with 8 counted and 3 sold', () => {
     owner,
   }) => {
     await enterQuantity(page, '5');
-    await sellPieces(owner, lot, 1);
+    await owner.sellPieces(lot.id, 1);
     await pressButton(page, 'Apply 1 correction');
     await expect(
       getText(page, 'The stock has changed. Review the corrections again.'),

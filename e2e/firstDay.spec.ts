@@ -1,5 +1,4 @@
-import { getField, openApp, openTab, pressButton } from './support/actions';
-import { ApiUser } from './support/ApiUser';
+import { getField, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   chooseNewLocation,
@@ -8,17 +7,13 @@ import {
   fillGoldRing,
   finishAudit,
   readTags,
+  signUp,
   startAuditAndScan,
 } from './support/flows';
 
 test('a new user goes from sign-up to the PDF of a count', async ({ page }) => {
   await test.step('sign up and create a store', async () => {
-    const { email, password } = new ApiUser(process.env.API_URL!);
-    await openApp(page);
-    await pressButton(page, 'Create an account');
-    await getField(page, 'E-mail').fill(email);
-    await getField(page, 'Password').fill(password);
-    await pressButton(page, 'Create account');
+    await signUp(page);
     await getField(page, 'Store name').fill('Test Jewellers');
     await pressButton(page, 'Create store');
   });

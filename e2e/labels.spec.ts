@@ -1,8 +1,14 @@
 import { extractText } from 'unpdf';
 
-import { changePhoneSettings, pressButton, pressDialogButton, signIn } from './support/actions';
+import {
+  changePhoneSettings,
+  chooseOption,
+  pressButton,
+  pressDialogButton,
+  signIn,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { chooseOption, decodeLabels, openLabels, printLabels } from './support/labels';
+import { decodeLabels, openLabels, printLabels } from './support/labels';
 
 const RFID_TAG = 'E28011700000020F5A1C44B2';
 

@@ -10,6 +10,7 @@ import {
 } from './support/actions';
 import type { ApiUser } from './support/ApiUser';
 import { expect, test } from './support/fixtures';
+import { LONG_NAME } from './support/sampleValues';
 
 const TABLE_HEADER = 'Code Name Location Metal Unit weight Expected Counted Result';
 const SAMPLE_CODE = /^[A-Z]{2}-\d+/gm;
@@ -29,17 +30,14 @@ test('the PDF has the audit’s facts, its weights and every line as typed', asy
   page,
   owner,
 }) => {
-  const longName = 'Hand-engraved filigree bangle '.repeat(4).replace(/ $/, 's');
   await owner.createItem({ productCode: 'RG-1', barcodeId: 'B1', name: '<b>Ring</b>' });
-  await owner.createItem({ productCode: 'RG-2', barcodeId: 'B2', name: longName });
+  await owner.createItem({ productCode: 'RG-2', barcodeId: 'B2', name: LONG_NAME });
   const tickedItem = await owner.createItem({ productCode: 'RG-3' });
   await owner.createItem({ productCode: 'RG-4', barcodeId: 'B4', quantity: 2 });
   await owner.createItem({ productCode: 'RG-5', grossWeightG: 3.42, price: 1250 });
   const audit = await owner.startAudit({ name: 'Audit 09/01/2027' });
   await owner.scanTags(audit.id, ['B1', 'B2', 'B4', 'B4', 'B4']);
-  await owner.sendRequest('POST', `/audits/${audit.id}/scan`, {
-    scans: [{ kind: 'increment', lineId: tickedItem.id }],
-  });
+  await owner.recordEntries(audit.id, [{ kind: 'increment', lineId: tickedItem.id }]);
   await owner.closeAudit(audit.id);
 
   const { name, pageTexts, width, height } = await exportReportOffline(page, owner, audit.name);
@@ -55,7 +53,7 @@ test('the PDF has the audit’s facts, its weights and every line as typed', asy
     `Discrepancies (2) ${TABLE_HEADER} RG-5 Signet ring Showcase A Gold 18K 3.420 g 1 0 Missing`,
     '2 3 Found 1 over',
     'RG-1 <b>Ring</b>',
-    `RG-2 ${longName}`,
+    `RG-2 ${LONG_NAME}`,
     `Ticked by hand (${owner.email})`,
     'Signature',
     'Page 1 of 1',

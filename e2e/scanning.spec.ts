@@ -15,6 +15,7 @@ import {
 } from './support/actions';
 import type { ApiUser } from './support/ApiUser';
 import { expect, test } from './support/fixtures';
+import { addLocation } from './support/flows';
 
 async function createTaggedItems(owner: ApiUser, itemCount: number) {
   const tags = Array.from(
@@ -133,9 +134,7 @@ test('a scanned tray moves to a new location in one request', async ({ page, own
   const tags = await createTaggedItems(owner, 20);
   await openScanTab(page, owner);
   await pressButton(page, 'Move by scanning');
-  await pressButton(page, 'New location');
-  await getField(page, 'Location name').fill('Tray 1');
-  await pressDialogButton(page, 'Add location');
+  await addLocation(page, 'Tray 1');
   await expect(getButton(page, 'To Tray 1')).toBeVisible();
   const response = page.waitForResponse(/item-moves/);
 

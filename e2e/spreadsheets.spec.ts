@@ -1,4 +1,5 @@
 import {
+  chooseOption,
   getButton,
   getText,
   openTab,
@@ -8,7 +9,7 @@ import {
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { chooseOption, decodeLabels, printLabels } from './support/labels';
+import { decodeLabels, printLabels } from './support/labels';
 import {
   chooseFile,
   createCsv,

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Item } from '../../app/api/generated';
 import {
   changePhoneSettings,
+  chooseOption,
   getButton,
   getField,
   getText,
@@ -53,12 +54,11 @@ async function countSampleStore({ owner, staff }: { owner: ApiUser; staff: ApiUs
   while (tags.length > 0) {
     await staff.scanTags(audit.id, tags.splice(0, 500));
   }
-  await staff.sendRequest('POST', `/audits/${audit.id}/scan`, {
-    scans: [{ tag: misplacedItem!.barcodeId, locationId: getLocationId('Window') }],
-  });
+  await staff.recordEntries(audit.id, [
+    { tag: misplacedItem!.barcodeId, locationId: getLocationId('Window') },
+  ]);
   for (const item of [soldItem!, soldLot!]) {
-    const path = `${owner.storePath}/items/${item.id}/adjustments`;
-    await staff.sendRequest('POST', path, { delta: -1, reason: 'Sold' });
+    await staff.sellPieces(item.id, 1);
   }
   return audit;
 }
@@ -81,7 +81,7 @@ test('starting an audit', async ({ page, owner }) => {
   await getButton(page, 'Start your first audit').waitFor();
   await captureScreen(page, 'audits-empty');
   await pressButton(page, 'New audit');
-  await page.getByRole('radio', { name: 'Selected locations' }).click();
+  await chooseOption(page, 'Selected locations');
   await page.getByRole('checkbox', { name: 'Showcase A' }).click();
   await captureScreen(page, 'audit-new');
   await pressButton(page, 'Start audit');

@@ -11,6 +11,7 @@ import {
 } from '../support/actions';
 import type { ApiUser } from '../support/ApiUser';
 import { expect, test } from '../support/fixtures';
+import { submitLocationName } from '../support/flows';
 import { attachPhoto } from '../support/photos';
 import { captureScreen } from '../support/screenshots';
 
@@ -54,10 +55,10 @@ async function fillEarrings(page: Page) {
 async function createRingWithHistory(owner: ApiUser, staff: ApiUser) {
   const safe = await owner.createLocation('Safe');
   const ring = await owner.createItem({ ...RING, locationId: safe.id, quantity: 2 });
-  const path = `${owner.storePath}/items/${ring.id}`;
+  const path = owner.getItemPath(ring.id);
   await owner.sendRequest('PATCH', path, { changes: { size: '54', netWeightG: 3.32 } });
   await staff.sendRequest('PATCH', path, { changes: { price: 2600 }, baseValues: { price: 2400 } });
-  await staff.sendRequest('POST', `${path}/adjustments`, { delta: -1, reason: 'Sold' });
+  await staff.sellPieces(ring.id, 1);
   await staff.sendRequest('PATCH', path, { changes: { locationId: owner.locationId } });
 }
 
@@ -71,8 +72,7 @@ test('adding an item', async ({ page, owner }) => {
   await fillEarrings(page);
   await getField(page, 'Location').selectOption({ label: 'New location…' });
   await captureScreen(page, 'item-form-new-location');
-  await getField(page, 'Location name').fill('Window');
-  await pressDialogButton(page, 'Add location');
+  await submitLocationName(page, 'Window');
   await getField(page, 'Price').fill('1,250');
   await scrollTo(getButton(page, 'Save and add another'));
   await captureScreen(page, 'item-form-end');
@@ -172,7 +172,7 @@ test('long texts, then deleted on another phone', async ({ page, owner }) => {
   await pressButton(page, /^Antique Victorian/);
   await captureScreen(page, 'item-detail-long-name');
   await pressButton(page, 'Edit');
-  await owner.sendRequest('DELETE', `${owner.storePath}/items/${item.id}`);
+  await owner.sendRequest('DELETE', owner.getItemPath(item.id));
   await expect(getText(page, /deleted on another phone/)).toBeVisible();
   await captureScreen(page, 'item-form-deleted');
   await pressButton(page, 'Cancel');

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import {
   changePhoneSettings,
+  chooseOption,
   getText,
   openTab,
   pressButton,
@@ -9,10 +10,9 @@ import {
   signIn,
 } from '../support/actions';
 import { test } from '../support/fixtures';
-import { chooseOption, openLabels, printLabels, rasterisePdf } from '../support/labels';
+import { openLabels, printLabels, rasterisePdf } from '../support/labels';
+import { LONG_NAME } from '../support/sampleValues';
 import { captureScreen } from '../support/screenshots';
-
-const LONG_NAME = 'Hand-engraved filigree bangle '.repeat(4).replace(/ $/, 's');
 
 test('labels for the stock list', async ({ page, sampleStore }) => {
   await signIn(page, sampleStore.staff);

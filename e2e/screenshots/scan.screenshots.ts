@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   changePhoneSettings,
+  chooseOption,
   getText,
   openTab,
   pressButton,
@@ -95,7 +96,7 @@ test('counting by scan', async ({ page, owner }) => {
   await captureScreen(page, 'scan-counting-empty');
   await pressButton(page, 'Any location');
   await captureScreen(page, 'scan-counting-location');
-  await page.getByRole('radio', { name: 'Showcase A' }).click();
+  await chooseOption(page, 'Showcase A');
   await typeReaderTags(page, 'NK0309', 'RG1042');
   await pressButton(page, `Undo scan of ${LONG_NAME}`);
   await typeReaderTags(page, 'ER0120', 'ER0120', 'ER0120', 'BG0205', 'PD0164', UNREGISTERED_TAG);
@@ -114,7 +115,7 @@ test('moving by scan', async ({ page, owner }) => {
   await openScanTab(page, owner);
   await pressButton(page, 'Move by scanning');
   await captureScreen(page, 'scan-move-destination');
-  await page.getByRole('radio', { name: 'Safe' }).click();
+  await chooseOption(page, 'Safe');
   await captureScreen(page, 'scan-move-empty');
   await typeReaderTags(page, 'RG1042', 'BG0205', UNREGISTERED_TAG, 'PD0164', 'CH0078', 'NK0311');
   await captureScreen(page, 'scan-move');

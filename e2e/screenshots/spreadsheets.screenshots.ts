@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   changePhoneSettings,
+  chooseOption,
   getButton,
   getText,
   openTab,
@@ -10,7 +11,7 @@ import {
   signIn,
 } from '../support/actions';
 import { test } from '../support/fixtures';
-import { chooseOption } from '../support/labels';
+import { LONG_NAME } from '../support/sampleValues';
 import { captureScreen } from '../support/screenshots';
 import {
   chooseFile,
@@ -19,8 +20,6 @@ import {
   openImport,
   readSample,
 } from '../support/spreadsheets';
-
-const LONG_NAME = 'Hand-engraved filigree bangle '.repeat(4).replace(/ $/, 's');
 
 /** Delays the next request to `url` until the returned function is called. */
 async function holdRequest(page: Page, url: string) {

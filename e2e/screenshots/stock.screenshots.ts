@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   changePhoneSettings,
+  chooseOption,
   getButton,
   getField,
   getText,
@@ -43,7 +44,7 @@ test('the stock list', async ({ page, sampleStore }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Sort: Newest');
   await captureScreen(page, 'stock-sort');
-  await page.getByRole('radio', { name: /^Code/ }).click();
+  await chooseOption(page, 'Code');
   await pressButton(page, 'Karat');
   await page.getByRole('checkbox', { name: /^22K/ }).click();
   await captureScreen(page, 'stock-filter');
@@ -103,7 +104,7 @@ test('the summary', async ({ page, sampleStore }) => {
 
 test('activity', async ({ page, sampleStore: { owner } }) => {
   const [item] = await owner.listRecords('items');
-  await owner.sendRequest('DELETE', `${owner.storePath}/items/${item.id}`);
+  await owner.sendRequest('DELETE', owner.getItemPath(item.id));
   await signIn(page, owner);
   await changePhoneSettings(page, { isOffline: true });
   await openActivity(page);

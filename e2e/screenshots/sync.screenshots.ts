@@ -1,20 +1,14 @@
 import {
   changePhoneSettings,
-  getField,
   getText,
-  openApp,
   openTab,
   pressButton,
   signIn,
+  submitSignIn,
 } from '../support/actions';
 import { test } from '../support/fixtures';
+import { addLocation } from '../support/flows';
 import { captureScreen } from '../support/screenshots';
-
-async function addLocation(page, name) {
-  await pressButton(page, 'New location');
-  await getField(page, 'Location name').fill(name);
-  await pressButton(page, 'Add location');
-}
 
 test('waiting and refused changes', async ({ page, owner }) => {
   await signIn(page, owner);
@@ -39,10 +33,7 @@ test('waiting and refused changes', async ({ page, owner }) => {
 
 test('first download', async ({ page, owner }) => {
   await page.route('**/changes?*', () => undefined);
-  await openApp(page);
-  await getField(page, 'E-mail').fill(owner.email);
-  await getField(page, 'Password').fill(owner.password);
-  await pressButton(page, 'Sign in');
+  await submitSignIn(page, owner);
   await getText(page, 'Downloading your store').waitFor();
   await captureScreen(page, 'first-download');
   await changePhoneSettings(page, { isOffline: true });

@@ -4,7 +4,7 @@ import logins from '../../dev/logins.json';
 
 let itemNumber = 0;
 
-/** A signed-in user's direct line to the API, for arranging what a test does not show on screen. */
+/** A signed-in user's API client, for arranging what a test does not show on screen. */
 export class ApiUser {
   password = logins.password;
   token = '';
@@ -49,8 +49,12 @@ export class ApiUser {
     this.locationId = (await this.createLocation('Showcase A')).id;
   }
 
+  async fetchInviteCode(): Promise<string> {
+    return (await this.sendRequest('GET', this.storePath)).inviteCode;
+  }
+
   async joinStore(owner: ApiUser) {
-    const { inviteCode } = await owner.sendRequest('GET', owner.storePath);
+    const inviteCode = await owner.fetchInviteCode();
     this.storeId = (await this.sendRequest('POST', '/stores/join', { inviteCode })).id;
     this.locationId = owner.locationId;
   }
@@ -73,6 +77,15 @@ export class ApiUser {
     });
   }
 
+  getItemPath(itemId: string) {
+    return `${this.storePath}/items/${itemId}`;
+  }
+
+  sellPieces(itemId: string, pieceCount: number) {
+    const adjustment = { delta: -pieceCount, reason: 'Sold' };
+    return this.sendRequest('POST', `${this.getItemPath(itemId)}/adjustments`, adjustment);
+  }
+
   /** Returns the first 5,000 of the store's `items`, `locations`, `audits` or `members`. */
   async listRecords(listName: string) {
     return (await this.sendRequest('GET', `${this.storePath}/${listName}?limit=5000`)).results;
@@ -82,10 +95,13 @@ export class ApiUser {
     return this.sendRequest('POST', '/audits', { storeId: this.storeId, name: 'Audit', ...fields });
   }
 
+  recordEntries(auditId: string, entries: object[]) {
+    return this.sendRequest('POST', `/audits/${auditId}/scan`, { scans: entries });
+  }
+
   scanTags(auditId: string, tags: string[]) {
-    return this.sendRequest('POST', `/audits/${auditId}/scan`, {
-      scans: tags.map(tag => ({ tag })),
-    });
+    const entries = tags.map(tag => ({ tag }));
+    return this.recordEntries(auditId, entries);
   }
 
   closeAudit(auditId: string) {

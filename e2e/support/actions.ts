@@ -31,6 +31,11 @@ export function openTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Presses the radio button whose name starts with `name`. */
+export function chooseOption(page: Page, name: string) {
+  return page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}
+
 export async function openApp(page: Page, apiUrl = process.env.API_URL) {
   await page.goto(`${process.env.PREVIEW_URL}?api=${apiUrl}`);
 }

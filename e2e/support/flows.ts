@@ -5,12 +5,23 @@ import { extractText } from 'unpdf';
 import {
   getButton,
   getField,
+  openApp,
   openTab,
   pressAndReceiveFile,
   pressButton,
   pressDialogButton,
   typeReaderTags,
 } from './actions';
+import { ApiUser } from './ApiUser';
+
+export async function signUp(page: Page) {
+  const { email, password } = new ApiUser(process.env.API_URL!);
+  await openApp(page);
+  await pressButton(page, 'Create an account');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Create account');
+}
 
 /** Fills the item form's required fields, except its tags and its location. */
 export async function fillGoldRing(page: Page, number: number) {
@@ -21,10 +32,19 @@ export async function fillGoldRing(page: Page, number: number) {
   await getField(page, 'Karat').selectOption('18');
 }
 
-export async function chooseNewLocation(page: Page, name: string) {
-  await getField(page, 'Location').selectOption({ label: 'New location…' });
+export async function submitLocationName(page: Page, name: string) {
   await getField(page, 'Location name').fill(name);
   await pressDialogButton(page, 'Add location');
+}
+
+export async function chooseNewLocation(page: Page, name: string) {
+  await getField(page, 'Location').selectOption({ label: 'New location…' });
+  await submitLocationName(page, name);
+}
+
+export async function addLocation(page: Page, name: string) {
+  await pressButton(page, 'New location');
+  await submitLocationName(page, name);
 }
 
 export async function sellOnePiece(page: Page) {

@@ -79,10 +79,6 @@ export async function openLabels(page: Page) {
   await pressButton(page, 'Print labels');
 }
 
-export function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
-}
-
 export async function printLabels(page: Page) {
   return (await pressAndReceiveFile(page, /^Print \d+ labels?$/)).content;
 }
