@@ -18,6 +18,11 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
+def get_invalid_fields(response):
+    """Return the status code of a response, and the names of the fields that it refuses."""
+    return response.status_code, list(response.json()["fields"])
+
+
 def get_timestamp(**offset):
     """Return the current time plus `timedelta(**offset)`, as an `occurredAt` value."""
     return (datetime.now(UTC) + timedelta(**offset)).isoformat()
@@ -29,6 +34,10 @@ def pick_values(record, *keys):
 
 def pick_rows(records, *keys):
     return [pick_values(record, *keys) for record in records]
+
+
+def pick_column(records, key):
+    return [record[key] for record in records]
 
 
 class UserClient:
@@ -65,10 +74,16 @@ class UserClient:
         self.store_id = get_json(self.post("/stores", json={"name": "Test Jewellers"}))["id"]
         self.location_id = self.create_location("Showcase A")["id"]
 
+    def get_invite_code(self):
+        return get_json(self.get(self.store_path))["inviteCode"]
+
     def join_store(self, owner):
-        invite_code = get_json(owner.get(owner.store_path))["inviteCode"]
-        self.store_id = get_json(self.post("/stores/join", json={"inviteCode": invite_code}))["id"]
+        body = {"inviteCode": owner.get_invite_code()}
+        self.store_id = get_json(self.post("/stores/join", json=body))["id"]
         self.location_id = owner.location_id
+
+    def list_records(self, list_name):
+        return get_json(self.get(f"{self.store_path}/{list_name}"))["results"]
 
     def create_location(self, name):
         return get_json(self.post(f"{self.store_path}/locations", json={"name": name}))

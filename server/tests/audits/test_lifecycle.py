@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from tests.store_client import get_error, get_json, pick_rows, pick_values
+from tests.store_client import get_error, get_invalid_fields, pick_rows, pick_values
 from vitrine.audits.models import AuditRow
 
 
@@ -33,7 +33,7 @@ def test_start_audit_refuses_an_existing_id(owner):
 def test_start_audit_refuses_a_location_of_another_store(owner, other_owner):
     response = owner.post_audit(scopeLocationIds=[other_owner.location_id])
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["scopeLocationIds"])
+    assert get_invalid_fields(response) == (422, ["scopeLocationIds"])
 
 
 def test_close_audit_counts_unscanned_line_as_missing(owner):
@@ -98,7 +98,7 @@ def test_past_audits_are_listed_newest_first_with_their_own_counts(owner):
         owner.create_item()
         owner.close_audit(owner.start_audit(name=name))
 
-    audits = get_json(owner.get(f"{owner.store_path}/audits"))["results"]
+    audits = owner.list_records("audits")
 
     assert pick_rows(audits, "name", "missingCount") == [("Second", 2), ("First", 1)]
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.store_client import get_json
+from tests.store_client import get_error, get_invalid_fields, get_json
 from vitrine.auth.service import refresh_token
 from vitrine.auth.tokens import InvalidTokenError, authenticate_token
 
@@ -57,7 +57,7 @@ def test_token_revoked_during_a_refresh_is_not_renewed(owner, settings, session_
 def test_wrong_password_is_a_field_error_that_keeps_the_token(staff, send_request, expected_field):
     response = send_request(staff, "wrong password")
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [expected_field])
+    assert get_invalid_fields(response) == (422, [expected_field])
     assert staff.get("/me").status_code == 200
 
 
@@ -86,7 +86,7 @@ def test_history_keeps_the_email_of_a_deleted_account(owner, staff):
 def test_last_owner_cannot_delete_the_account(owner):
     response = delete_account(owner)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_owner")
+    assert get_error(response) == (409, "last_owner")
     assert get_json(owner.get("/me"))["storeId"] == owner.store_id
 
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.store_client import get_json
+from tests.store_client import get_invalid_fields, get_json
 from vitrine.auth.models import ResetCodeRow
 
 
@@ -75,7 +75,7 @@ def test_code_works_once_among_concurrent_requests(request_code, confirm_code):
 def test_code_is_refused_for_another_account(other_owner, request_code, confirm_code):
     response = confirm_code(request_code(), other_owner.email)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["code"])
+    assert get_invalid_fields(response) == (422, ["code"])
 
 
 def test_new_code_replaces_the_earlier_one(request_code, confirm_code):

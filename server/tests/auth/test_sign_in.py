@@ -5,7 +5,7 @@ import jwt
 import pytest
 import time_machine
 
-from tests.store_client import UserClient, get_json
+from tests.store_client import UserClient, get_error, get_invalid_fields, get_json
 
 
 def post_signup(client, email, password="correct horse"):
@@ -30,7 +30,7 @@ def test_sign_up_returns_a_token_for_a_user_without_a_store(client, email):
 def test_sign_up_refuses_an_email_that_differs_only_in_case(client, owner):
     response = post_signup(client, owner.email.upper())
 
-    assert (response.status_code, list(response.json()["fields"])) == (409, ["email"])
+    assert get_invalid_fields(response) == (409, ["email"])
 
 
 @pytest.mark.parametrize(
@@ -45,7 +45,7 @@ def test_sign_up_refuses_an_email_that_differs_only_in_case(client, owner):
 def test_sign_up_names_the_invalid_field(client, email, password, expected_field):
     response = post_signup(client, email, password)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [expected_field])
+    assert get_invalid_fields(response) == (422, [expected_field])
 
 
 def test_login_ignores_email_case_and_returns_the_store(client, owner):
@@ -110,4 +110,4 @@ def test_token_without_the_servers_signature_is_refused(owner, key, algorithm):
 
     response = owner.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")

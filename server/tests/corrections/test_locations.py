@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.store_client import get_timestamp, pick_values
+from tests.store_client import get_invalid_fields, get_timestamp, pick_values
 
 parametrize_kind = pytest.mark.parametrize("kind", ["unexpected", "misplaced"])
 
@@ -124,7 +124,7 @@ def test_location_outside_the_scope_is_refused(owner, item, safe_id):
     selection = {"itemId": item["id"], "kind": "unexpected", "locationId": window_id}
     response = owner.post_corrections(audit, selection)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["locationId"])
+    assert get_invalid_fields(response) == (422, ["locationId"])
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,4 @@
-from tests.store_client import get_error, get_json, pick_rows
+from tests.store_client import get_error, pick_rows
 
 
 def test_activity_lists_the_changes_of_the_store_newest_first(owner, staff, other_owner):
@@ -7,7 +7,7 @@ def test_activity_lists_the_changes_of_the_store_newest_first(owner, staff, othe
     owner.delete_item(ring)
     other_owner.create_item()
 
-    events = get_json(owner.get(f"{owner.store_path}/events"))["results"]
+    events = owner.list_records("events")
 
     assert pick_rows(events, "type", "itemName", "userEmail") == [
         ("delete", "Ring", owner.email),

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.store_client import get_error, pick_rows, pick_values
+from tests.store_client import get_error, get_invalid_fields, pick_rows, pick_values
 
 
 def test_adjustments_from_two_phones_add_up(owner, staff):
@@ -45,7 +45,7 @@ def test_raising_a_sold_item_puts_it_in_stock(owner):
 def test_adjustment_requires_a_reason(owner, reason):
     response = owner.post_adjustment(owner.create_item(), 1, reason=reason)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["reason"])
+    assert get_invalid_fields(response) == (422, ["reason"])
 
 
 def test_history_has_the_time_of_an_offline_adjustment(owner):

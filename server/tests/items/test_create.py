@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.store_client import get_error, pick_rows, pick_values
+from tests.store_client import get_error, get_invalid_fields, pick_rows, pick_values
 
 
 def test_create_item_defaults_to_one_piece_in_stock(staff):
@@ -120,10 +120,10 @@ def test_create_item_refuses_an_existing_id(owner):
 def test_invalid_item_response_names_the_field(owner, field, value):
     response = owner.post_item(**{field: value})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+    assert get_invalid_fields(response) == (422, [field])
 
 
 def test_create_item_refuses_a_location_of_another_store(owner, other_owner):
     response = owner.post_item(locationId=other_owner.location_id)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["locationId"])
+    assert get_invalid_fields(response) == (422, ["locationId"])

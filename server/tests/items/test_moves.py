@@ -1,5 +1,5 @@
 from tests.bulk_items import create_items, record_statements
-from tests.store_client import get_json, pick_rows
+from tests.store_client import get_invalid_fields, pick_rows
 
 
 def post_move(user, items, location_id):
@@ -12,7 +12,7 @@ def test_500_items_move_in_one_request_with_one_history_entry_each(owner, staff)
 
     response = post_move(staff, items, owner.create_location("Safe")["id"])
 
-    events = get_json(owner.get(f"{owner.store_path}/events"))["results"]
+    events = owner.list_records("events")
     moves = [event for event in events if event["type"] == "move"]
     assert response.json() == {"movedCount": 500}
     assert sorted(pick_rows(moves, "itemId", "newValue")) == sorted(
@@ -57,4 +57,4 @@ def test_move_ignores_an_item_of_another_store(owner, other_owner):
 def test_move_refuses_a_location_of_another_store(owner, other_owner):
     response = post_move(owner, [owner.create_item()], other_owner.location_id)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["locationId"])
+    assert get_invalid_fields(response) == (422, ["locationId"])

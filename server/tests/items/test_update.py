@@ -1,6 +1,13 @@
 import pytest
 
-from tests.store_client import get_error, get_json, get_timestamp, pick_rows, pick_values
+from tests.store_client import (
+    get_error,
+    get_invalid_fields,
+    get_json,
+    get_timestamp,
+    pick_rows,
+    pick_values,
+)
 
 
 def test_update_item_writes_one_history_entry_per_changed_field(owner):
@@ -61,7 +68,7 @@ def test_invalid_update_names_the_field_and_changes_nothing(owner, changes, expe
 
     response = owner.patch_item(item, changes)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [expected_field])
+    assert get_invalid_fields(response) == (422, [expected_field])
     assert owner.get_item(item) == item
 
 

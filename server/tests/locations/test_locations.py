@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from tests.store_client import get_error, get_json
+from tests.store_client import get_error, get_invalid_fields, get_json
 from vitrine.locations.models import LocationRow
 
 
@@ -21,7 +21,7 @@ def delete_location(user, location_id):
 
 
 def list_location_names(user):
-    locations = get_json(user.get(f"{user.store_path}/locations"))["results"]
+    locations = user.list_records("locations")
     return [location["name"] for location in locations]
 
 
@@ -63,7 +63,7 @@ def test_names_that_differ_in_case_are_duplicates(owner, name):
 def test_name_has_1_to_40_characters(owner, name):
     response = post_location(owner, name=name)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["name"])
+    assert get_invalid_fields(response) == (422, ["name"])
 
 
 def test_rename_refuses_the_name_of_another_location(owner):

@@ -13,7 +13,7 @@ from fastapi.testclient import TestClient
 
 from dev.server.databases import create_temporary_database
 from tests.photos.images import post_photo
-from tests.store_client import UserClient, get_json
+from tests.store_client import UserClient, get_error, get_json
 from vitrine.main import create_app
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -84,7 +84,7 @@ def test_cursor_is_stale_even_after_the_server_passes_its_revision(phone):
 
     response = phone.user.get(f"{phone.user.store_path}/changes", params={"cursor": phone.cursor})
 
-    assert (response.status_code, response.json()["code"]) == (410, "stale_cursor")
+    assert get_error(response) == (410, "stale_cursor")
 
 
 def test_new_download_has_the_items_of_the_backup(phone):

@@ -4,7 +4,7 @@ import pytest
 from PIL import Image
 
 from tests.photos.images import create_item_with_photo, encode_image, list_photo_files, post_photo
-from tests.store_client import get_json
+from tests.store_client import get_invalid_fields, get_json
 
 
 def list_photo_events(user, item):
@@ -82,7 +82,7 @@ def test_unreadable_upload_keeps_the_current_photo(owner):
 
     response = post_photo(owner, item, b"not an image")
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["file"])
+    assert get_invalid_fields(response) == (422, ["file"])
     assert owner.get(item["photoUrl"]).status_code == 200
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.photos.images import SMALL_JPEG, post_photo
+from tests.store_client import get_error
 
 MEGABYTE = 1024 * 1024
 
@@ -28,7 +29,7 @@ def test_content_length_over_the_limit_is_refused(owner, path, limit_megabytes):
 def test_chunked_body_over_the_limit_is_refused(client):
     response = client.post("/auth/login", content=iter([b" " * MEGABYTE] * 2))
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_large")
+    assert get_error(response) == (413, "too_large")
 
 
 def test_photo_of_exactly_15_megabytes_is_accepted(owner):

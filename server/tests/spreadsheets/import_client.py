@@ -1,54 +1,6 @@
-"""An owner's import and export requests, and builders of the files that they send."""
-
-import io
-from pathlib import Path
-from zipfile import ZIP_DEFLATED, ZipFile
-
-from openpyxl import Workbook
+"""An owner's import and export requests."""
 
 from tests.store_client import get_json
-
-SAMPLE_DIRECTORY = Path(__file__).parent / "samples"
-SHEET_PATH = "xl/worksheets/sheet1.xml"
-
-
-def read_sample(name):
-    return (SAMPLE_DIRECTORY / name).read_bytes()
-
-
-def save_workbook(workbook):
-    output = io.BytesIO()
-    workbook.save(output)
-    return output.getvalue()
-
-
-def build_workbook(*rows):
-    workbook = Workbook()
-    for row in rows:
-        workbook.active.append(row)
-    return workbook
-
-
-def build_archive(members):
-    output = io.BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        for name, content in members.items():
-            archive.writestr(name, content)
-    return output.getvalue()
-
-
-def replace_sheet(content):
-    with ZipFile(io.BytesIO(read_sample("tag-report.xlsx"))) as archive:
-        members = {name: archive.read(name) for name in archive.namelist()}
-    return build_archive(members | {SHEET_PATH: content})
-
-
-def select_values(records, *keys):
-    """Return each record's value for one key, or its tuple of values for several."""
-    return [
-        record[keys[0]] if len(keys) == 1 else tuple(record[key] for key in keys)
-        for record in records
-    ]
 
 
 class ImportClient:
@@ -86,8 +38,5 @@ class ImportClient:
         assert response.is_success, response.text
         return response.content
 
-    def list_records(self, collection):
-        return get_json(self.user.get(f"{self.user.store_path}/{collection}"))["results"]
-
     def list_items(self):
-        return sorted(self.list_records("items"), key=lambda item: item["productCode"])
+        return sorted(self.user.list_records("items"), key=lambda item: item["productCode"])

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.spreadsheets.import_client import select_values
+from tests.store_client import pick_column, pick_rows
 from vitrine.database import get_current_time
 from vitrine.spreadsheets.cleanup import delete_abandoned_imports
 
@@ -15,13 +15,13 @@ def test_commit_writes_history(owner, importer):
     importer.import_file(NEW_ITEMS)
 
     events = owner.list_events(importer.list_items()[0])
-    assert select_values(events, "type", "reason") == [("create", "Imported")]
+    assert pick_rows(events, "type", "reason") == [("create", "Imported")]
 
 
 def test_commit_extends_the_pick_lists(importer):
     importer.import_file(NEW_ITEMS)
 
-    pick_lists = dict(select_values(importer.list_records("pick-lists"), "kind", "values"))
+    pick_lists = dict(pick_rows(importer.user.list_records("pick-lists"), "kind", "values"))
     assert pick_lists["karat"] == ["9", "10", "14", "18", "20", "21", "22", "24"]
     assert pick_lists["metal"][-1] == "Titanium"
 
@@ -31,7 +31,7 @@ def test_imported_items_reach_the_change_feed(owner, importer):
 
     importer.import_file(NEW_ITEMS)
 
-    assert select_values(owner.pull_changes(cursor=cursor)["items"], "productCode") == ["A1", "A2"]
+    assert pick_column(owner.pull_changes(cursor=cursor)["items"], "productCode") == ["A1", "A2"]
 
 
 @pytest.mark.parametrize("headers", [None, {"Idempotency-Key": "key-1"}])
@@ -42,7 +42,7 @@ def test_concurrent_commits_happen_once(importer, headers):
         responses = list(executor.map(lambda _: importer.post_commit(preview, headers), range(3)))
 
     assert [response.json()["createdCount"] for response in responses] == [2, 2, 2]
-    assert len(importer.list_records("events")) == 2
+    assert len(importer.user.list_records("events")) == 2
 
 
 def test_committed_import_cannot_be_changed(importer):
@@ -70,7 +70,7 @@ def test_empty_patch_compares_with_the_current_stock(owner, importer):
 
     new_preview = importer.patch_import(preview).json()
 
-    assert select_values(new_preview["invalidRows"], "message") == ["Tag already on item RG-1"]
+    assert pick_column(new_preview["invalidRows"], "message") == ["Tag already on item RG-1"]
 
 
 def test_location_added_after_the_preview_is_reused(owner, importer):
@@ -98,7 +98,7 @@ def test_sale_after_the_preview_stands_beside_a_price_update(owner, importer):
 
     importer.post_commit(preview)
 
-    assert select_values(importer.list_items(), "quantity", "price") == [(4, 120)]
+    assert pick_rows(importer.list_items(), "quantity", "price") == [(4, 120)]
 
 
 def test_sale_after_the_preview_stops_a_quantity_update(owner, importer):

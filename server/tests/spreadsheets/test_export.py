@@ -6,12 +6,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from openpyxl import load_workbook
 
-from tests.spreadsheets.import_client import (
-    ImportClient,
-    read_sample,
-    save_workbook,
-    select_values,
-)
+from tests.spreadsheets.files import read_sample, save_workbook
+from tests.spreadsheets.import_client import ImportClient
+from tests.store_client import pick_column, pick_rows
 
 FILE_FORMATS = ["csv", "xlsx"]
 AWKWARD_TEXTS = [
@@ -64,8 +61,8 @@ def test_export_rebuilds_the_stock_in_another_store(owner, importer, other_owner
     other_importer.import_file(importer.export_stock(file_format))
 
     keys = [*TEXT_FIELDS, "karat", "grossWeightG", "netWeightG", "price", "quantity", "status"]
-    expected = select_values(importer.list_items(), *keys)
-    assert select_values(other_importer.list_items(), *keys) == expected
+    expected = pick_rows(importer.list_items(), *keys)
+    assert pick_rows(other_importer.list_items(), *keys) == expected
 
 
 @pytest.mark.parametrize(
@@ -87,7 +84,7 @@ def test_csv_marks_text_that_a_spreadsheet_would_evaluate(owner, importer, text,
     content = importer.export_stock("csv").decode("utf-8-sig")
 
     rows = csv.DictReader(io.StringIO(content))
-    assert select_values(rows, "Barcode ID", "Notes") == [(expected, expected)]
+    assert pick_rows(rows, "Barcode ID", "Notes") == [(expected, expected)]
 
 
 @pytest.mark.parametrize("text", ["=1+1", "#N/A", "000123", "8939010102358470001", "1E5"])
@@ -106,7 +103,7 @@ def test_xlsx_keeps_text_that_resembles_its_markup(owner, importer, other_owner,
 
     other_importer.import_file(importer.export_stock("xlsx"))
 
-    assert select_values(other_importer.list_items(), "notes") == [text]
+    assert pick_column(other_importer.list_items(), "notes") == [text]
 
 
 def test_export_omits_other_stores(importer, other_owner):
@@ -123,5 +120,5 @@ def test_every_template_column_maps_to_its_field(owner, importer):
 
     preview = importer.preview_file(save_workbook(workbook))
 
-    expected = select_values(preview["fieldOptions"], "label", "field")
-    assert select_values(preview["columns"], "header", "field") == expected
+    expected = pick_rows(preview["fieldOptions"], "label", "field")
+    assert pick_rows(preview["columns"], "header", "field") == expected

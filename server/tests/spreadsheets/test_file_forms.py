@@ -4,12 +4,8 @@ from datetime import date
 
 import pytest
 
-from tests.spreadsheets.import_client import (
-    build_workbook,
-    read_sample,
-    save_workbook,
-    select_values,
-)
+from tests.spreadsheets.files import build_workbook, read_sample, save_workbook
+from tests.store_client import pick_column, pick_rows
 
 CLEAN_ROWS = list(csv.reader(io.StringIO(read_sample("clean.csv").decode())))
 CLEAN_ITEMS = [
@@ -51,7 +47,7 @@ def test_other_forms_give_the_same_items(importer, form):
     preview = importer.preview_file(CLEAN_FORMS[form])
 
     keys = ("name", "metalType", "karat", "grossWeightG", "barcodeId")
-    assert select_values(preview["newRows"], *keys) == CLEAN_ITEMS
+    assert pick_rows(preview["newRows"], *keys) == CLEAN_ITEMS
     assert (preview["invalidCount"], preview["decimalQuestion"]) == (0, None)
 
 
@@ -111,7 +107,7 @@ def test_header_names_its_field(importer, header, value, expected):
 def test_header_can_span_two_rows(importer):
     preview = importer.preview_file("Code,Name,Weight,\n,,Gross,Net\nA1,Band,3.5,3.4")
 
-    assert select_values(preview["columns"], "header", "field")[2:] == [
+    assert pick_rows(preview["columns"], "header", "field")[2:] == [
         ("Weight Gross", "grossWeightG"),
         ("Weight Net", "netWeightG"),
     ]
@@ -122,7 +118,7 @@ def test_first_row_of_a_file_without_header_is_an_item(importer):
 
     preview = importer.preview_file("7001,Silver,Safe\n7002,Steel,Safe", columnMapping=mapping)
 
-    assert select_values(preview["newRows"], "barcodeId") == ["7001", "7002"]
+    assert pick_column(preview["newRows"], "barcodeId") == ["7001", "7002"]
 
 
 @pytest.mark.parametrize(
@@ -140,7 +136,7 @@ def test_row_with_an_unquoted_delimiter_is_invalid(importer):
 
     preview = importer.preview_file(content)
 
-    assert select_values(preview["invalidRows"], "rowNumber", "message") == [
+    assert pick_rows(preview["invalidRows"], "rowNumber", "message") == [
         (3, "This row has more cells than there are columns. Check it for a stray separator")
     ]
 
@@ -162,13 +158,22 @@ def test_stock_sheet_is_found_among_others(importer):
     assert preview["notices"][0]["message"].startswith("Only the sheet “Sheet” was read")
 
 
+def test_size_keeps_the_trailing_zero_that_its_format_shows(importer):
+    workbook = build_workbook([*HEADERS, "Size"], ["B1", "Bangle", "Silver", "Safe", 2.1])
+    workbook.active["E2"].number_format = "0.00"
+
+    importer.import_file(save_workbook(workbook))
+
+    assert pick_column(importer.list_items(), "size") == ["2.10"]
+
+
 def test_number_format_supplies_leading_zeros(importer):
     workbook = build_workbook(HEADERS, [123, "Band", "Silver", "Safe"])
     workbook.active["A2"].number_format = "000000"
 
     preview = importer.preview_file(save_workbook(workbook))
 
-    assert select_values(preview["newRows"], "barcodeId") == ["000123"]
+    assert pick_column(preview["newRows"], "barcodeId") == ["000123"]
 
 
 @pytest.mark.parametrize(

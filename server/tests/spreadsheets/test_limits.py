@@ -2,7 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.spreadsheets.import_client import ImportClient, build_archive, read_sample, replace_sheet
+from tests.spreadsheets.files import build_archive, read_sample, replace_sheet
+from tests.spreadsheets.import_client import ImportClient
 from vitrine.spreadsheets.fields import FIELD_LABELS
 
 MEGABYTE = 1024 * 1024

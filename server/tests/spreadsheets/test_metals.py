@@ -1,6 +1,6 @@
 import pytest
 
-from tests.spreadsheets.import_client import select_values
+from tests.store_client import pick_column, pick_rows
 
 
 def preview_row(importer, **cells):
@@ -8,7 +8,7 @@ def preview_row(importer, **cells):
 
 
 def get_metals(preview):
-    return select_values(preview["newRows"], "metalType", "karat", "colour")
+    return pick_rows(preview["newRows"], "metalType", "karat", "colour")
 
 
 @pytest.mark.parametrize("column", ["metal", "purity", "name"])
@@ -52,7 +52,7 @@ def test_fineness_gives_the_karat(importer):
 
     preview = importer.preview_file(f"Metal,Purity,Location\n{rows}")
 
-    assert select_values(preview["newRows"], "karat") == [24, 22, 21, 20, 18, 14, 10, 9, 8, 22]
+    assert pick_column(preview["newRows"], "karat") == [24, 22, 21, 20, 18, 14, 10, 9, 8, 22]
 
 
 @pytest.mark.parametrize(
@@ -124,14 +124,14 @@ def test_cells_combine_into_one_metal(importer, cells, expected):
 def test_contradictory_karat_is_invalid(importer, metal, karat, expected):
     preview = preview_row(importer, metal=metal, karat=karat)
 
-    assert select_values(preview["invalidRows"], "column", "message") == [("karat", expected)]
+    assert pick_rows(preview["invalidRows"], "column", "message") == [("karat", expected)]
 
 
 @pytest.mark.parametrize("metal", ["22K antique", "SS/14K"])
 def test_karat_of_an_unnamed_metal_is_invalid(importer, metal):
     preview = preview_row(importer, metal=metal)
 
-    assert select_values(preview["invalidRows"], "column", "message") == [
+    assert pick_rows(preview["invalidRows"], "column", "message") == [
         ("metal", "Name the metal too, such as gold or silver")
     ]
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.spreadsheets.import_client import select_values
+from tests.store_client import pick_column, pick_rows
 
 
 def preview_column(importer, header, *texts):
@@ -38,7 +38,7 @@ def preview_column(importer, header, *texts):
 def test_number_is_read_in_its_notation(importer, header, text, key, expected):
     preview = preview_column(importer, header, text)
 
-    assert select_values(preview["newRows"], key) == [expected]
+    assert pick_column(preview["newRows"], key) == [expected]
     assert preview["decimalQuestion"] is None
 
 
@@ -67,7 +67,7 @@ def test_unclear_number_is_invalid(importer, header, text, expected):
 def test_row_under_the_header_can_give_the_unit(importer):
     preview = importer.preview_file("Metal,Location,Weight\n-,,kg\nSilver,Safe,1.5")
 
-    assert select_values(preview["newRows"], "grossWeightG") == [1500]
+    assert pick_column(preview["newRows"], "grossWeightG") == [1500]
 
 
 @pytest.mark.parametrize(
@@ -82,7 +82,7 @@ def test_row_under_the_header_can_give_the_unit(importer):
 def test_other_numbers_settle_an_ambiguous_one(importer, texts, expected):
     preview = preview_column(importer, "Weight;Price", *texts)
 
-    assert select_values(preview["newRows"], "grossWeightG", "price")[0] == expected
+    assert pick_rows(preview["newRows"], "grossWeightG", "price")[0] == expected
     assert preview["decimalQuestion"] is None
 
 

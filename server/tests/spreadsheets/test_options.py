@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.spreadsheets.import_client import select_values
+from tests.store_client import pick_column, pick_rows
 
 BARE_LIST = "Code,Name\nA1,Band\nA2,Silver chain"
 
@@ -18,7 +18,7 @@ def test_defaults_fill_only_what_a_row_lacks(owner, importer):
 
     preview = importer.preview_file(BARE_LIST, defaults=defaults)
 
-    assert select_values(preview["newRows"], "metalType", "karat", "location") == [
+    assert pick_rows(preview["newRows"], "metalType", "karat", "location") == [
         ("Gold", 22, "Showcase A"),
         ("Silver", None, "Showcase A"),
     ]
@@ -35,7 +35,7 @@ def test_patch_keeps_the_defaults_that_it_omits(importer):
 def test_mapping_a_field_takes_it_from_its_former_column(importer):
     preview = importer.preview_file(BARE_LIST, columnMapping={0: "name"})
 
-    assert select_values(preview["columns"], "field") == ["name", None]
+    assert pick_column(preview["columns"], "field") == ["name", None]
 
 
 @pytest.mark.parametrize(
@@ -62,7 +62,7 @@ def test_commit_stores_the_generated_values_that_the_preview_showed(importer):
     importer.post_commit(preview)
 
     keys = ("productCode", "productNo", "barcodeId", "name")
-    assert select_values(importer.list_items(), *keys) == select_values(preview["newRows"], *keys)
+    assert pick_rows(importer.list_items(), *keys) == pick_rows(preview["newRows"], *keys)
 
 
 def test_lists_are_truncated_and_counts_are_not(importer):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.spreadsheets.import_client import read_sample, select_values
+from tests.spreadsheets.files import read_sample
+from tests.store_client import pick_column, pick_rows
 
 
 @pytest.mark.parametrize(
@@ -14,7 +15,7 @@ from tests.spreadsheets.import_client import read_sample, select_values
 def test_preview_has_the_totals_of_the_sample(importer, name, expected):
     preview = importer.preview_file(read_sample(name))
 
-    assert select_values(
+    assert pick_rows(
         [preview],
         "newCount",
         "invalidCount",
@@ -28,7 +29,7 @@ def test_preview_has_the_totals_of_the_sample(importer, name, expected):
 def test_barcodes_and_notes_stay_as_typed(importer):
     importer.import_file(read_sample("clean.csv"))
 
-    assert select_values(importer.list_items(), "barcodeId", "notes") == [
+    assert pick_rows(importer.list_items(), "barcodeId", "notes") == [
         ("4E10250", "=1+1"),
         ("8939010102358470001", ""),
         ("000123", ""),
@@ -39,7 +40,7 @@ def test_european_file_gives_names_and_metals(importer):
     importer.import_file(read_sample("european.csv"))
 
     items = importer.list_items()
-    assert select_values(items, "productCode", "name", "metalType", "karat", "colour") == [
+    assert pick_rows(items, "productCode", "name", "metalType", "karat", "colour") == [
         ("BG-3", "Bracelet émaillé", "Gold", 22, ""),
         ("CH-2", "Chaîne à maillons", "Silver", None, ""),
         ("ER-4", "Créoles dorées", "Silver, 18K gold plated", None, ""),
@@ -50,15 +51,15 @@ def test_european_file_gives_names_and_metals(importer):
 def test_location_names_match_in_any_letter_case(importer):
     importer.import_file(read_sample("european.csv"))
 
-    locations = importer.list_records("locations")
-    assert select_values(locations, "name") == ["Showcase A", "drawer 2", "Safe"]
+    locations = importer.user.list_records("locations")
+    assert pick_column(locations, "name") == ["Showcase A", "drawer 2", "Safe"]
 
 
 def test_tag_report_gives_one_item_per_tag(importer):
     importer.import_file(read_sample("tag-report.xlsx"))
 
     items = importer.list_items()
-    assert select_values(items, "productCode", "barcodeId", "metalType", "karat", "size") == [
+    assert pick_rows(items, "productCode", "barcodeId", "metalType", "karat", "size") == [
         ("31B204", "31B204", "Gold", 22, "2/6"),
         ("31B2041", "31B2041", "Gold", 22, "2/10"),
         ("5E20417", "5E20417", "Gold", 18, ""),
@@ -69,7 +70,7 @@ def test_tag_report_gives_one_item_per_tag(importer):
 def test_tag_report_lists_headings_and_totals_as_skipped(importer):
     preview = importer.preview_file(read_sample("tag-report.xlsx"))
 
-    assert select_values(preview["skippedRows"], "rowNumber", "reason") == [
+    assert pick_rows(preview["skippedRows"], "rowNumber", "reason") == [
         (6, "Heading"),
         (9, "Total"),
         (10, "Heading"),
@@ -81,7 +82,7 @@ def test_tag_report_lists_headings_and_totals_as_skipped(importer):
 def test_tag_report_shows_its_columns(importer):
     preview = importer.preview_file(read_sample("tag-report.xlsx"))
 
-    assert select_values(preview["columns"], "header", "field", "sampleValues") == [
+    assert pick_rows(preview["columns"], "header", "field", "sampleValues") == [
         ("Item", "name", ["BANGLE 916", "BANGLE 22KT", "18 CT CHAIN"]),
         ("Tag No", "barcodeId", ["31B204", "31B2041", "5E20417"]),
         ("Pieces", None, ["2", "1"]),
@@ -97,7 +98,7 @@ def test_tag_report_shows_its_columns(importer):
 def test_preview_says_what_was_derived(importer):
     preview = importer.preview_file(read_sample("tag-report.xlsx"))
 
-    assert select_values(preview["notices"], "message", "rowCount") == [
+    assert pick_rows(preview["notices"], "message", "rowCount") == [
         ("Karat read from the name or description", 3),
         ("Metal read from the name or description", 4),
         ("Product no. generated", 4),
@@ -114,7 +115,7 @@ def test_owner_can_map_pieces_to_quantity(importer):
 def test_invalid_rows_are_named_with_column_and_cause(importer):
     preview = importer.preview_file(read_sample("invalid-rows.csv"))
 
-    assert select_values(preview["invalidRows"], "rowNumber", "column", "message") == [
+    assert pick_rows(preview["invalidRows"], "rowNumber", "column", "message") == [
         (3, "Net weight", "Net weight can't be more than the gross weight"),
         (4, "Qty", "Quantity can't be negative"),
         (5, "Barcode", "Tag already on row 2"),
@@ -168,4 +169,4 @@ def test_unanswered_question_blocks_the_commit(importer):
 def test_answer_decides_the_weight(importer, separator, expected):
     importer.import_file(read_sample("ambiguous-decimal.csv"), decimalSeparator=separator)
 
-    assert select_values(importer.list_items(), "grossWeightG") == [expected]
+    assert pick_column(importer.list_items(), "grossWeightG") == [expected]

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.spreadsheets.import_client import read_sample, select_values
+from tests.spreadsheets.files import read_sample
+from tests.store_client import pick_column, pick_rows
 
 
 def test_preview_shows_old_and_new_values(owner, importer):
@@ -29,7 +30,7 @@ def test_only_the_given_cells_change_an_item(owner, importer, header, text, expe
 
     preview = importer.preview_file(f"Code,{header}\nRG-1,{text}", defaults={"karat": 9})
 
-    assert select_values(preview["updatedRows"][0]["changes"], "field", "newValue") == expected
+    assert pick_rows(preview["updatedRows"][0]["changes"], "field", "newValue") == expected
 
 
 @pytest.mark.parametrize("name", ["clean.csv", "european.csv", "tag-report.xlsx"])
@@ -75,7 +76,7 @@ def test_switch_lets_quantity_status_and_location_change(owner, importer):
 
     importer.import_file("Code,Qty,Location\nRG-1,0,Safe", updateStock=True)
 
-    assert sorted(select_values(owner.list_events(item)[:-1], "type", "newValue", "reason")) == [
+    assert sorted(pick_rows(owner.list_events(item)[:-1], "type", "newValue", "reason")) == [
         ("move", "Safe", "Imported"),
         ("qty", "0", "Imported"),
         ("status", "sold", "Imported"),
@@ -97,4 +98,4 @@ def test_clashing_identifier_is_invalid(owner, importer, row, expected):
 
     preview = importer.preview_file(f"{header}\nSilver,Safe,İP-9,N9,B9\nSilver,Safe,{row}")
 
-    assert select_values(preview["invalidRows"], "message") == [expected]
+    assert pick_column(preview["invalidRows"], "message") == [expected]

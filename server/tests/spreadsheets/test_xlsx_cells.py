@@ -3,7 +3,7 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.spreadsheets.import_client import build_archive
+from tests.spreadsheets.files import build_archive
 from vitrine.spreadsheets.xlsx_cells import CellReader
 
 

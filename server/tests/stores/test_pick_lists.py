@@ -1,14 +1,12 @@
 import pytest
 
-from tests.store_client import get_json
-
 
 def patch_pick_list(user, kind, values):
     return user.patch(f"{user.store_path}/pick-lists/{kind}", json={"values": values})
 
 
 def get_pick_lists(user):
-    pick_lists = get_json(user.get(f"{user.store_path}/pick-lists"))["results"]
+    pick_lists = user.list_records("pick-lists")
     return {pick_list["kind"]: pick_list["values"] for pick_list in pick_lists}
 
 

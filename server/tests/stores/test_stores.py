@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import exists, select
 
-from tests.store_client import get_json
+from tests.store_client import get_error, get_invalid_fields, get_json
 from vitrine.database import Base
 
 
@@ -29,17 +29,17 @@ def test_account_gets_one_store_among_concurrent_requests(create_user):
 
 
 def test_member_cannot_join_a_second_store(owner, other_owner):
-    invite_code = get_json(other_owner.get(other_owner.store_path))["inviteCode"]
+    invite_code = other_owner.get_invite_code()
 
     response = owner.post("/stores/join", json={"inviteCode": invite_code})
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_a_member")
+    assert get_error(response) == (409, "already_a_member")
 
 
 def test_create_store_refuses_the_id_of_another_store(create_user, owner):
     response = create_user().post("/stores", json={"id": owner.store_id, "name": "Copy"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_id")
+    assert get_error(response) == (409, "duplicate_id")
 
 
 def test_update_store_changes_only_the_sent_fields(owner):
@@ -73,7 +73,7 @@ def test_delete_store_leaves_none_of_its_rows(owner, session_factory):
 def test_delete_store_requires_its_name(owner):
     response = owner.delete(owner.store_path, params={"name": "Other Jewellers"})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["name"])
+    assert get_invalid_fields(response) == (422, ["name"])
 
 
 @pytest.mark.usefixtures("staff")

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from tests.bulk_items import create_items
-from tests.store_client import get_error, pick_rows
+from tests.store_client import get_error, get_invalid_fields, pick_rows
 from vitrine.items.schemas import Item
 from vitrine.stores.models import StoreRow
 from vitrine.sync.schemas import ChangePage
@@ -175,4 +175,4 @@ def test_cursor_from_before_a_restore_is_stale(owner, session_factory, restored_
 def test_malformed_cursor_is_refused(owner):
     response = owner.get(f"{owner.store_path}/changes", params={"cursor": "12"})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["cursor"])
+    assert get_invalid_fields(response) == (422, ["cursor"])

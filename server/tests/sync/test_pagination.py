@@ -1,7 +1,7 @@
 import pytest
 
 from tests.bulk_items import create_items
-from tests.store_client import get_json
+from tests.store_client import get_invalid_fields, get_json
 
 LIST_PATHS = [
     "/stores/{store_id}/items",
@@ -41,4 +41,4 @@ def test_pages_add_up_to_the_whole_list(owner, path_template):
 def test_invalid_page_request_names_the_parameter(owner, list_name, params):
     response = owner.get(f"{owner.store_path}/{list_name}", params=params)
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, list(params))
+    assert get_invalid_fields(response) == (422, list(params))

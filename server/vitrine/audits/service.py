@@ -101,7 +101,7 @@ def discard_audit(context: StoreContext, audit_id: UUID) -> None:
 
 
 def _add_result(line: AuditLine, audit: AuditRow) -> AuditLineWithResult:
-    last_entry = next((entry for entry in reversed(line.entries) if not entry.is_late), None)
+    last_entry = next(reversed(line.counted_entries), None)
     return AuditLineWithResult(
         **vars(line),
         result=get_line_result(line, audit.status),
