@@ -78,3 +78,18 @@ it('opens format 1 with its cache and its unsent work', async () => {
   expect(getRecord(optimisticState.items, ITEM.id)).toMatchObject({ quantity: 4, size: '54' });
   expect(getRecord(optimisticState.auditLines[AUDIT_ID], ITEM.id).countedQty).toBe(3);
 });
+
+// Only a store of hundreds of records has a journal, so the fixture has none.
+it('replays a journal entry of format 1', async () => {
+  const values = readFixture(1);
+  const manifest = { ...JSON.parse(values['replica/manifest']), 'journal/0': [0, 1] };
+  const entry = [{ name: 'items/16', records: [{ ...ITEM, quantity: 9 }], deletedIds: [] }];
+  values['replica/manifest'] = JSON.stringify(manifest);
+  values['replica/journal/0#0.0'] = JSON.stringify(entry);
+  const storage = new MemoryStorage(new Map(Object.entries(values)));
+
+  const { store, stopSaving } = await openReplica(storage);
+  await stopSaving();
+
+  expect(getRecord(store.getState().replica.serverState.items, ITEM.id).quantity).toBe(9);
+});
