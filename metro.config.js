@@ -4,7 +4,7 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 // An inline require is a call at each use of an import, constants included. In the loops over all
-// items in app/domain, those calls would take more time than the work.
+// items in app/domain, those calls would multiply the duration of a search.
 const DOMAIN_DIRECTORY = path.join(__dirname, 'app/domain');
 const inlineRequires = {
   blockList: Object.fromEntries(

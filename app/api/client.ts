@@ -1,4 +1,4 @@
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse } from 'axios';
 
 import { ApiError } from './errors';
 import type { ErrorResponse } from './generated';
@@ -21,6 +21,14 @@ export function createAuthorizationHeader(token: string): { Authorization: strin
   return { Authorization: `Bearer ${token}` };
 }
 
+/** Treats a page with status 200 from a captive portal or a proxy as no response. */
+function requireJson(response: AxiosResponse): AxiosResponse {
+  if (typeof response.data !== 'object' && response.status !== 204) {
+    throw new ApiError();
+  }
+  return response;
+}
+
 /** Creates a client for the generated functions. Its requests reject with `ApiError`. */
 export function createApiClient({
   serverUrl,
@@ -34,7 +42,7 @@ export function createApiClient({
     auth: getToken,
   });
 
-  client.instance.interceptors.response.use(undefined, (error: AxiosError<ErrorResponse>) => {
+  client.instance.interceptors.response.use(requireJson, (error: AxiosError<ErrorResponse>) => {
     if (getToken && error.response?.status === 401) {
       // A request that left before the token was replaced says nothing about the new token.
       const { Authorization } = createAuthorizationHeader(getToken());

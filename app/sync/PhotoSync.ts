@@ -15,7 +15,6 @@ import {
 
 import { cancelMutations } from './cancelMutations';
 import { RefusalDetector } from './RefusalDetector';
-import { requireApiResponse } from './requireApiResponse';
 import type { SyncContext } from './SyncContext';
 
 const PHOTO_SIZES = ['thumbnail', 'full'] as const;
@@ -185,7 +184,7 @@ export class PhotoSync {
       path: { item_id: photo.itemId },
     };
     if (!uri) {
-      requireApiResponse(await deletePhoto(options));
+      await deletePhoto(options);
       return;
     }
     const upload = await createUploadOptions(device.files, {
@@ -193,7 +192,7 @@ export class PhotoSync {
       name: 'photo.jpg',
       type: 'image/jpeg',
     });
-    const { photoUrl } = requireApiResponse(await uploadPhoto({ ...options, ...upload })).data;
+    const { photoUrl } = (await uploadPhoto({ ...options, ...upload })).data;
     for (const size of PHOTO_SIZES) {
       const path = this.getDownloadPath(photoUrl!, size);
       // On a full phone the copy fails, and the photo is downloaded when it is next shown.

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@app/device/types';
+import { createSerialQueue } from '@app/domain/serialTask';
 import { PartStorage, removeKeys } from '@app/redux/persistence/PartStorage';
 
 /** How many responses of each kind are kept. The lines of one audit can be 30 MB. */
@@ -8,7 +9,7 @@ export type CachedResponseKind = keyof typeof CAPACITIES;
 
 /** Keeps the most recently fetched responses that the change feed does not carry, for offline use. */
 export class ResponseCache {
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly enqueueAccess = createSerialQueue();
   private isClosed = false;
 
   constructor(
@@ -16,24 +17,20 @@ export class ResponseCache {
     private readonly keyPrefix: string,
   ) {}
 
-  async readResponse<T>(kind: CachedResponseKind, id: string): Promise<T | undefined> {
-    await this.lastWrite;
-    return this.readValue(`${kind}/${id}`);
+  readResponse<T>(kind: CachedResponseKind, id: string): Promise<T | undefined> {
+    return this.enqueueAccess(() => this.readValue<T>(`${kind}/${id}`));
   }
 
   /** Writes in the background. A failed write costs only the offline copy. */
   storeResponse(kind: CachedResponseKind, id: string, response: unknown): void {
     if (!this.isClosed) {
-      this.lastWrite = this.lastWrite
-        .then(() => this.writeResponse(kind, id, response))
-        .catch(() => undefined);
+      this.enqueueAccess(() => this.writeResponse(kind, id, response)).catch(() => undefined);
     }
   }
 
   async eraseAndClose(): Promise<void> {
     this.isClosed = true;
-    await this.lastWrite;
-    await removeKeys(this.storage, key => key.startsWith(this.keyPrefix));
+    await this.enqueueAccess(() => removeKeys(this.storage, key => key.startsWith(this.keyPrefix)));
   }
 
   private async writeResponse(

@@ -10,9 +10,9 @@ import {
   type User,
 } from '@app/api/generated';
 import type { Device } from '@app/device/types';
+import { createSerialQueue } from '@app/domain/serialTask';
 import { openPersistentStore } from '@app/redux/store';
 
-import { requireApiResponse } from './requireApiResponse';
 import {
   type Credentials,
   deleteCredentials,
@@ -44,7 +44,7 @@ interface Account {
 export class Session {
   private state: SessionState = { phase: 'opening' };
   private account: Account | null = null;
-  private lastTransition: Promise<void> = Promise.resolve();
+  private readonly enqueueTransition = createSerialQueue();
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -161,14 +161,13 @@ export class Session {
   private changeState(
     transition: (closedWorkspace: Workspace | null) => Promise<SessionState>,
   ): Promise<void> {
-    this.lastTransition = this.lastTransition.then(async () => {
+    return this.enqueueTransition(async () => {
       const workspace = this.getWorkspace();
       workspace?.stopSyncing();
       this.setState({ phase: 'opening' });
       this.setState(await transition(workspace).catch(() => ({ phase: 'storageFailed' }) as const));
       this.getWorkspace()?.startSyncing();
     });
-    return this.lastTransition;
   }
 
   private createAccount(credentials: Credentials): Account {
@@ -237,7 +236,7 @@ export class Session {
       return;
     }
     try {
-      const { data } = requireApiResponse(await refreshToken({ client: account.client }));
+      const { data } = await refreshToken({ client: account.client });
       // A password change in the meantime has revoked the renewed token too.
       if (account === this.account && account.credentials.token === token) {
         await this.replaceToken(data.token);

@@ -14,7 +14,6 @@ import { cancelMutations } from './cancelMutations';
 import type { Outbox } from './Outbox';
 import { groupIntoBatches, type MutationBatch, pushBatch } from './pushMutations';
 import { RefusalDetector } from './RefusalDetector';
-import { requireApiResponse } from './requireApiResponse';
 import type { SyncContext } from './SyncContext';
 
 /** One round of sync: push the queue in order, then pull. Runs must not overlap. */
@@ -116,7 +115,7 @@ export class SyncCycle {
       const cursor: string | null = page?.nextCursor ?? store.getState().replica.cursor;
       const query = { cursor, limit: MAX_PAGE_SIZE };
       const request = listChanges({ client, path: { store_id: storeId }, query });
-      page = requireApiResponse(await this.awaitResponse(request)).data;
+      page = (await this.awaitResponse(request)).data;
       pages.push(page);
       this.reportProgress(pages);
     } while (page.hasMore);

@@ -1,7 +1,6 @@
 import { hasErrorCode } from '@app/api/errors';
 import * as api from '@app/api/generated';
 
-import { requireApiResponse } from './requireApiResponse';
 import type { SyncContext } from './SyncContext';
 
 /**
@@ -14,7 +13,7 @@ export async function cancelMutations(
 ): Promise<string[]> {
   try {
     const response = await api.cancelMutations({ client, path: { store_id: storeId }, body });
-    return requireApiResponse(response).data.appliedIds;
+    return response.data.appliedIds;
   } catch (error) {
     // A discarded audit has no entries.
     if (body.auditId && hasErrorCode(error, 'not_found')) {

@@ -2,8 +2,6 @@ import type { ApiClient } from '@app/api/client';
 import * as api from '@app/api/generated';
 import type { AuditEntryMutation, Mutation, RejectedMutation } from '@app/domain/replica/mutations';
 
-import { requireApiResponse } from './requireApiResponse';
-
 const MAX_ENTRIES_PER_REQUEST = 500;
 
 /** The mutations that one request carries. */
@@ -52,7 +50,7 @@ async function pushAuditEntries(
     path: { audit_id: batch[0].auditId },
     body: { scans: batch.map(toApiEntry) },
   });
-  const { rejectedEntries } = requireApiResponse(response).data;
+  const { rejectedEntries } = response.data;
   const messagesById = new Map(rejectedEntries.map(({ id, message }) => [id, message]));
   return batch.flatMap(mutation => {
     const message = messagesById.get(mutation.id);
@@ -114,6 +112,6 @@ export async function pushBatch(
   if (isAuditEntryBatch(batch)) {
     return pushAuditEntries(client, batch);
   }
-  requireApiResponse(await pushMutation(client, storeId, batch[0]));
+  await pushMutation(client, storeId, batch[0]);
   return [];
 }

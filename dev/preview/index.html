@@ -44,6 +44,9 @@
       #phone textarea {
         outline: none;
       }
+      ::selection {
+        background: #52d1ae66;
+      }
       /* native-stack hides covered screens with display: none, on which FlashList can freeze. */
       #phone div[style*='display: none'] {
         display: flex !important;

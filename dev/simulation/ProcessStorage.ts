@@ -1,5 +1,5 @@
-import { createSerialQueue } from '@app/device/native/createSerialQueue';
 import type { Device } from '@app/device/types';
+import { createSerialQueue } from '@app/domain/serialTask';
 
 import type { WriteOutcome } from './scenario';
 

@@ -1,9 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { v4 as generateUuid } from 'uuid';
 
+import { createSerialQueue } from '@app/domain/serialTask';
+
 import type { DownloadRequest, FilePath, Files } from '../types';
 import { awaitWithTimeout } from './awaitWithTimeout';
-import { createSerialQueue } from './createSerialQueue';
 
 // Libraries keep their files in the same system directories, where `deletePath` must not reach.
 const APP_DIRECTORY_NAME = 'vitrine';

@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 
+import { createSerialQueue } from '@app/domain/serialTask';
+
 import type { FilePath, PdfRenderer, PdfRequest } from '../types';
 import { awaitWithTimeout } from './awaitWithTimeout';
-import { createSerialQueue } from './createSerialQueue';
 import { moveFile } from './files';
 
 // iOS never settles if its web view fails to load. Android has its own 30 s timeout.

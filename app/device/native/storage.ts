@@ -1,7 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createSerialQueue } from '@app/domain/serialTask';
+
 import type { KeyValueStorage } from '../types';
-import { createSerialQueue } from './createSerialQueue';
 
 export function createStorage(): KeyValueStorage {
   // The library's default export is its legacy storage, whose `setMany` is not atomic on iOS.

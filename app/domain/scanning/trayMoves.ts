@@ -1,6 +1,7 @@
 /** Moving a scanned tray to one location. */
 import type { Item } from '@app/api/generated';
 
+import { splitIntoChunks } from '../chunks';
 import { type Buckets, getRecord } from '../replica/buckets';
 import type { MutationDraft } from '../replica/mutations';
 
@@ -32,9 +33,9 @@ export function listMovableItemIds(
 
 /** Returns one mutation, unless `itemIds` exceeds what the server takes in one request. */
 export function createMoveMutations(itemIds: string[], locationId: string): MutationDraft[] {
-  return Array.from({ length: Math.ceil(itemIds.length / MAX_MOVED_ITEM_COUNT) }, (_, index) => ({
+  return splitIntoChunks(itemIds, MAX_MOVED_ITEM_COUNT).map(chunk => ({
     type: 'moveItems',
-    itemIds: itemIds.slice(index * MAX_MOVED_ITEM_COUNT, (index + 1) * MAX_MOVED_ITEM_COUNT),
+    itemIds: chunk,
     locationId,
   }));
 }

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@app/device/types';
+import { splitIntoChunks } from '@app/domain/chunks';
 
 // Android's CursorWindow fails above 2 MB per row. A UTF-16 code unit is at most 3 bytes of UTF-8.
 const MAX_SLICE_LENGTH = 450_000;
@@ -14,12 +15,6 @@ export interface StoredParts {
   parts: Map<string, unknown>;
   /** The parts that the manifest lists, and that are missing or are not JSON. */
   damagedNames: string[];
-}
-
-export function splitIntoChunks<T>(values: readonly T[], chunkSize: number): T[][] {
-  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
-    values.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 function sliceText(text: string): string[] {

@@ -1,6 +1,7 @@
 /** The stored layout of the replica: small parts, so that a change rewrites few of them. */
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { splitIntoChunks } from '@app/domain/chunks';
 import {
   type Bucket,
   type Buckets,
@@ -10,7 +11,7 @@ import {
 import type { StoreData } from '@app/domain/replica/storeData';
 
 import { EMPTY_CACHE, type PersistedReplica } from '../replicaSlice';
-import { splitIntoChunks, type StoredParts } from './PartStorage';
+import type { StoredParts } from './PartStorage';
 
 export type Parts = Map<string, unknown>;
 

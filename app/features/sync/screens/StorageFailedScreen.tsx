@@ -14,6 +14,9 @@ export function StorageFailedScreen() {
         message="Nothing has been erased. Check that the phone has free space, then try again."
       >
         <Button label="Try again" onPress={() => session.restoreSession()} />
+        {session.getUser() && (
+          <Button label="Sign out" variant="plain" onPress={() => session.signOut()} />
+        )}
       </EmptyState>
     </StandaloneScreen>
   );
