@@ -9,7 +9,6 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
-  chooseNewLocation,
   expectReportCounts,
   exportPdfCodes,
   fillGoldRing,
