@@ -62,7 +62,7 @@ export function Row({
     <>
       {leading ? <View style={[styles.leading, dimmed]}>{leading}</View> : null}
       <View style={[styles.body, separator, !action && styles.bodyWithoutAction]}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, Boolean(value) && styles.textsBesideValue]}>
           <Text
             variant={titleVariant}
             color={titleColor}
@@ -127,6 +127,8 @@ const styles = StyleSheet.create({
   },
   bodyWithoutAction: { paddingRight: ROW_PADDING },
   texts: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  // With large text on a small phone, the value wraps before a word of the title breaks.
+  textsBesideValue: { minWidth: 110 },
+  value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
 });
