@@ -1,10 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    [
-      'module-resolver',
-      { cwd: __dirname, alias: { '@app': './app', '@dev': './dev' } },
-    ],
+    ['module-resolver', { cwd: __dirname, alias: { '@app': './app', '@dev': './dev' } }],
     // zod 4 uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
     // Must be last.

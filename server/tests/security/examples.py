@@ -99,7 +99,9 @@ EXAMPLES = {
     "update_location": Example(OWNER, json={"name": "{unique}"}),
     "delete_location": Example(OWNER),
     "list_items": Example(MEMBER),
-    "create_item": Example(MEMBER, json=NEW_ID | ITEM_FIELDS | {"quantity": 2} | OCCURRED_AT),
+    "create_item": Example(
+        MEMBER, json=NEW_ID | ITEM_FIELDS | {"quantity": 2, "reason": ""} | OCCURRED_AT
+    ),
     "get_item": Example(MEMBER),
     "update_item": Example(
         MEMBER, json={"changes": ITEM_FIELDS, "baseValues": ITEM_FIELDS, "reason": ""} | OCCURRED_AT
