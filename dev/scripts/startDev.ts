@@ -9,6 +9,12 @@ import { PROJECT_ROOT } from './python';
 const { API_HOST = '127.0.0.1', API_PORT = '8000', METRO_PORT = '8081' } = process.env;
 const SAMPLE_ITEM_COUNT = '300';
 
+// Metro accepts a browser's requests only from pages on its `--host`. Without that option it
+// listens on every interface, and accepts pages on localhost.
+const IS_LOOPBACK_ONLY = API_HOST === '127.0.0.1';
+const METRO_HOST_ARGUMENTS = IS_LOOPBACK_ONLY ? ['--host', API_HOST] : [];
+const PREVIEW_HOST = IS_LOOPBACK_ONLY ? API_HOST : 'localhost';
+
 async function runDevServers(): Promise<void> {
   const api = await startApiServer([
     '--host',
@@ -25,17 +31,16 @@ async function runDevServers(): Promise<void> {
       'start',
       '--config',
       'dev/metro.config.js',
-      '--host',
-      API_HOST,
       '--port',
       METRO_PORT,
+      ...METRO_HOST_ARGUMENTS,
     ],
-    { cwd: PROJECT_ROOT, stdio: 'inherit' },
+    { cwd: PROJECT_ROOT, stdio: 'inherit', env: { ...process.env, PREVIEW_HOST } },
   );
 
   const previewQuery = API_PORT === '8000' ? '' : `?api=${api.url}`;
   console.log(`
-  Preview   http://localhost:${METRO_PORT}/preview${previewQuery}
+  Preview   http://${PREVIEW_HOST}:${METRO_PORT}/preview${previewQuery}
   API       ${api.url}
   Phone     npm run android, or npm run ios
   Logins    ${logins.ownerEmail} and ${logins.staffEmail}, password ${logins.password}

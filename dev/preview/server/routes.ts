@@ -25,6 +25,15 @@ async function createResponse(request: IncomingMessage): Promise<[string, Buffer
 }
 
 export async function handlePreviewRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  // Metro would refuse the fonts and PDFs of a page on any other name of this machine.
+  const url = new URL(request.url ?? '', `http://${request.headers.host}`);
+  const { PREVIEW_HOST = url.hostname } = process.env;
+  if (url.hostname !== PREVIEW_HOST) {
+    url.hostname = PREVIEW_HOST;
+    response.writeHead(302, { Location: url.href }).end();
+    return;
+  }
+
   try {
     const [contentType, body] = await createResponse(request);
     response.writeHead(200, { 'Content-Type': contentType }).end(body);
