@@ -167,6 +167,26 @@ def test_size_keeps_the_trailing_zero_that_its_format_shows(importer):
     assert pick_column(importer.list_items(), "size") == ["2.10"]
 
 
+@pytest.mark.parametrize(
+    ("header", "value", "field", "expected"),
+    [
+        ("Category", "Ring", "category", ["Ring", "Ring", ""]),
+        ("Gross weight", 9.5, "grossWeightG", [9.5, None, None]),
+    ],
+)
+def test_merged_cell_fills_its_rows_unless_it_is_an_amount(
+    importer, header, value, field, expected
+):
+    records = [[tag, "Band", "Silver", "Safe"] for tag in ("B1", "B2", "B3")]
+    workbook = build_workbook([*HEADERS, header], *records)
+    workbook.active["E2"] = value
+    workbook.active.merge_cells("E2:E3")
+
+    importer.import_file(save_workbook(workbook))
+
+    assert pick_column(importer.list_items(), field) == expected
+
+
 def test_number_format_supplies_leading_zeros(importer):
     workbook = build_workbook(HEADERS, [123, "Band", "Silver", "Safe"])
     workbook.active["A2"].number_format = "000000"

@@ -35,6 +35,8 @@ class Row(NamedTuple):
     width: int
     # The nearest group heading above, once `split_report_rows` has found it.
     heading: str = ""
+    # By column index: the values of merged cells that begin in a row above.
+    merged_cells: dict[int, Cell] | None = None
 
     def get_cell(self, index: int) -> Cell:
         return self.cells[index] if index < len(self.cells) else ""

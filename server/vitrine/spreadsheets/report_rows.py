@@ -6,6 +6,7 @@ from statistics import median_high
 
 from vitrine.spreadsheets.cells import Cell, Row, format_cell, truncate_text
 from vitrine.spreadsheets.fields import IDENTIFIER_FIELDS
+from vitrine.spreadsheets.merged_cells import fill_merged_cells
 from vitrine.spreadsheets.schemas import ImportField, SkippedImportRow
 from vitrine.spreadsheets.tables import SAMPLE_ROW_COUNT, Table
 
@@ -84,5 +85,6 @@ def split_report_rows(
             if reason == HEADING_REASON:
                 heading = text
         else:
-            item_rows.append(row._replace(heading=heading) if heading else row)
+            item_row = fill_merged_cells(row, column_indexes)
+            item_rows.append(item_row._replace(heading=heading) if heading else item_row)
     return item_rows, skipped_rows

@@ -20,10 +20,10 @@ ZERO_PADDED_FORMAT = re.compile("0{2,128}")
 ESCAPED_CHARACTER = re.compile("_x((?![dD][89a-fA-F])[0-9a-fA-F]{4})_")
 
 
-def _iterate_elements(archive: ZipFile, path: str, tag: str) -> Iterator[Element]:
-    """Yield each `tag` element without its phonetic guides, and free it afterwards."""
+def _iterate_elements(archive: ZipFile, path: str, *tags: str) -> Iterator[Element]:
+    """Yield each element of `tags` without its phonetic guides, and free it afterwards."""
     with archive.open(path) as member:
-        for _, element in iterparse(member, tag=tag, resolve_entities=False):
+        for _, element in iterparse(member, tag=tags, resolve_entities=False):
             strip_elements(element, "{*}rPh")
             yield element
             element.clear()
@@ -67,6 +67,8 @@ def _format_number(number: float, text_format: str) -> Cell:
 
 class CellReader:
     def __init__(self, archive: ZipFile, shared_strings_path: str | None) -> None:
+        # Those of the sheet that was last read to its end.
+        self.merged_ranges: list[str] = []
         self._archive = archive
         self._text_formats = _read_text_formats(archive)
         self._shared_strings: list[str] = []
@@ -80,11 +82,15 @@ class CellReader:
 
     def _iterate_rows(self, sheet_path: str) -> Iterator[list[Cell]]:
         next_number = 1
-        for row in _iterate_elements(self._archive, sheet_path, "{*}row"):
+        self.merged_ranges = []
+        for element in _iterate_elements(self._archive, sheet_path, "{*}row", "{*}mergeCell"):
+            if merged_range := element.get("ref"):
+                self.merged_ranges.append(merged_range)
+                continue
             # Some programs write the row number as "1.0".
-            number = int(float(row.get("r", next_number)))
+            number = int(float(element.get("r", next_number)))
             yield from ([] for _ in range(next_number, number))
-            yield self._read_row(row)
+            yield self._read_row(element)
             next_number = number + 1
 
     def _read_row(self, row: Element) -> list[Cell]:

@@ -18,6 +18,7 @@ from vitrine.spreadsheets.cells import (
     truncate_text,
 )
 from vitrine.spreadsheets.headers import score_header_rows
+from vitrine.spreadsheets.merged_cells import record_merged_cells
 from vitrine.spreadsheets.xlsx_cells import CellReader
 
 MAX_UNPACKED_BYTES = 150 * 1024 * 1024
@@ -69,7 +70,9 @@ def _read_workbook(content: bytes) -> tuple[list[Row], list[str]]:
             f"Only the sheet “{truncate_text(names_by_path[best_path])}” was read. "
             "To import another, save it as its own file."
         )
-    return collect_rows(cell_reader.iterate_records(best_path)), notices
+    rows = collect_rows(cell_reader.iterate_records(best_path))
+    record_merged_cells(rows, cell_reader.merged_ranges)
+    return rows, notices
 
 
 def read_xlsx(content: bytes) -> tuple[list[Row], list[str]]:
