@@ -187,6 +187,21 @@ def test_merged_cell_fills_its_rows_unless_it_is_an_amount(
     assert pick_column(importer.list_items(), field) == expected
 
 
+def test_shopify_variant_takes_the_name_and_metal_of_its_product(importer):
+    rows = [
+        ["Handle", "Title", "Variant SKU", "Variant Barcode", "Variant Price", "Location"],
+        ["band", "Sterling silver band", "RG-1", "B1", "40", "Safe"],
+        ["band", "", "RG-2", "B2", "", "Safe"],
+    ]
+
+    importer.import_file(write_rows(rows), defaults={"metalType": "Gold", "karat": 18})
+
+    assert pick_rows(importer.list_items(), "name", "metalType", "price") == [
+        ("Sterling silver band", "Silver", 40),
+        ("Sterling silver band", "Silver", None),
+    ]
+
+
 def test_number_format_supplies_leading_zeros(importer):
     workbook = build_workbook(HEADERS, [123, "Band", "Silver", "Safe"])
     workbook.active["A2"].number_format = "000000"

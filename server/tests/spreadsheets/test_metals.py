@@ -96,6 +96,8 @@ def test_text_that_names_no_metal_needs_a_default(importer, cells):
         ({"metal": "14K Green"}, ("Gold", 14, "Green")),
         ({"metal": "Or gris", "titre": "750"}, ("Gold", 18, "White")),
         ({"material": "GG", "legierung": "585/-"}, ("Gold", 14, "Yellow")),
+        ({"name": "1 gram gold coin 24K", "metal": "Gold"}, ("Gold", 24, "")),
+        ({"name": "2.1 gram gold ring 22K"}, ("Gold", 22, "")),
         ({"name": "Hoops 18KGP"}, ("Gold plated", None, "")),
         ({"name": "Gold-look chain 18K", "metal": "Steel"}, ("Steel", None, "")),
         ({"metal": "Rolled gold", "karat": "9"}, ("Gold plated", None, "")),
@@ -125,6 +127,14 @@ def test_contradictory_karat_is_invalid(importer, metal, karat, expected):
     preview = preview_row(importer, metal=metal, karat=karat)
 
     assert pick_rows(preview["invalidRows"], "column", "message") == [("karat", expected)]
+
+
+def test_one_gram_gold_without_a_metal_is_invalid(importer):
+    preview = preview_row(importer, name="One gram gold necklace 22K")
+
+    assert pick_rows(preview["invalidRows"], "column", "message") == [
+        ("name", "“1 gram gold” may be plated. Give the metal")
+    ]
 
 
 @pytest.mark.parametrize("metal", ["22K antique", "SS/14K"])

@@ -1,4 +1,4 @@
-"""Gives each item the value of a cell that is merged down several rows, such as its location."""
+"""Gives each item a value that the file states once for several rows, as a merged cell does."""
 
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Mapping
@@ -6,7 +6,7 @@ from collections.abc import Iterable, Mapping
 from openpyxl.utils import range_boundaries
 
 from vitrine.errors import TooLargeError
-from vitrine.spreadsheets.cells import MAX_CELL_COUNT, Row
+from vitrine.spreadsheets.cells import MAX_CELL_COUNT, Cell, Row
 from vitrine.spreadsheets.schemas import ImportField
 
 # A merged amount may be the total of its rows, so it stays on the first one.
@@ -28,6 +28,23 @@ def record_merged_cells(rows: list[Row], merged_ranges: Iterable[str]) -> None:
                 row._replace(merged_cells=(row.merged_cells or {}) | merged_cell)
                 for row in rows[start + 1 : end]
             ]
+
+
+def record_variant_cells(rows: list[Row], headers: list[str]) -> None:
+    """Set `merged_cells` in a Shopify export, where only a product's first variant describes it."""
+    if "Handle" not in headers:
+        return
+    first_rows: dict[Cell, Row] = {}
+    for row_index, row in enumerate(rows):
+        handle = row.get_cell(headers.index("Handle"))
+        first_row = first_rows.setdefault(handle, row)
+        if handle and row is not first_row:
+            product_cells = {
+                index: first_row.get_cell(index)
+                for index, header in enumerate(headers)
+                if row.get_cell(index) == "" and not header.startswith(("Variant", "Option"))
+            }
+            rows[row_index] = row._replace(merged_cells=product_cells)
 
 
 def fill_merged_cells(row: Row, column_indexes: Mapping[ImportField, int]) -> Row:

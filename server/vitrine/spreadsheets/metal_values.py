@@ -1,5 +1,6 @@
 """Combines a row's metal, karat, colour and name into the item's metal, karat and colour."""
 
+import re
 from collections.abc import Iterator, Mapping
 
 from vitrine.items.metals import is_gold
@@ -18,6 +19,8 @@ from vitrine.spreadsheets.stock import FieldValues, fold_case
 
 DESCRIPTION_FIELDS: tuple[ImportField, ...] = ("name", "category", "notes")
 MAX_DESCRIPTION_LENGTH = 300
+# In India this names plated imitation jewellery; elsewhere it is a weight of solid gold.
+ONE_GRAM_GOLD = re.compile(r"(?<![\d.,/])\b(1|one)[ -]?(gram|gm) gold\b", re.IGNORECASE)
 
 
 def _get_metal_name(text: str, parsed: MetalText, listed_metals: Mapping[str, str]) -> str | None:
@@ -77,4 +80,6 @@ class MetalCells:
 def iterate_descriptions(values: FieldValues) -> Iterator[MetalText]:
     for field in DESCRIPTION_FIELDS:
         if text := values.get(field):
+            if not values.get("metalType") and ONE_GRAM_GOLD.search(text):
+                raise InvalidRowError(field, "“1 gram gold” may be plated. Give the metal")
             yield parse_item_name(text[:MAX_DESCRIPTION_LENGTH])

@@ -22,6 +22,7 @@ from vitrine.spreadsheets.headers import (
     get_header_texts,
     merge_header_rows,
 )
+from vitrine.spreadsheets.merged_cells import record_variant_cells
 from vitrine.spreadsheets.xlsx_reading import read_xlsx
 
 MAX_FILE_MEGABYTES = 25
@@ -115,6 +116,7 @@ def read_table(file: BinaryIO, file_name: str) -> Table:
     if len(data_rows) > MAX_ROW_COUNT:
         raise TooManyRowsError
 
+    record_variant_cells(data_rows, headers)
     headers += [""] * (max(len(row.cells) for row in data_rows) - len(headers))
     return Table.model_construct(
         file_name=truncate_text(file_name),
